@@ -1,0 +1,28 @@
+export default {
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  retry: 'Try again',
+  loading: 'Loading…',
+  loadFailed: 'Could not load',
+  todayAt: 'today at {{time}}',
+  yesterdayAt: 'yesterday at {{time}}',
+  dateAt: 'on {{date}} at {{time}}',
+  needsConnection: 'Needs a connection.',
+  readOnly: 'Read-only: your licence has expired.',
+  syncState: {
+    synced: 'Synced',
+    new: 'Pending',
+    modified: 'Modified',
+    deleted: 'Deleted',
+    conflict: 'Conflict',
+    error: 'Error',
+  },
+  tabs: { projects: 'Projects', sync: 'Sync', settings: 'Settings' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Everything you saved is still on this phone.',
+    restart: 'Restart',
+  },
+};

@@ -1,0 +1,3 @@
+import type en from '../en/conflicts';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/download';
+
+export default {} satisfies typeof en;

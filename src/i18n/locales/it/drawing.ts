@@ -1,0 +1,3 @@
+import type en from '../en/drawing';
+
+export default {} satisfies typeof en;

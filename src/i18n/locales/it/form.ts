@@ -1,0 +1,3 @@
+import type en from '../en/form';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/map';
+
+export default {} satisfies typeof en;

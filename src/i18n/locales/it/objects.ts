@@ -1,0 +1,3 @@
+import type en from '../en/objects';
+
+export default {} satisfies typeof en;

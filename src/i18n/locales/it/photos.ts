@@ -1,0 +1,3 @@
+import type en from '../en/photos';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/relations';
+
+export default {} satisfies typeof en;
