@@ -1,0 +1,31 @@
+import type { LineString, Point, Polygon, Position } from 'geojson';
+
+export type Bounds = [minLongitude: number, minLatitude: number, maxLongitude: number, maxLatitude: number];
+
+/** Returns the vertices of a point, a line or a polygon's outer ring. */
+export function getOutline(geometry: Point | LineString | Polygon): Position[] {
+  if (geometry.type === 'Point') return [geometry.coordinates];
+  return geometry.type === 'LineString' ? geometry.coordinates : geometry.coordinates[0];
+}
+
+export function computeBounds(positions: Position[]): Bounds {
+  const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const position of positions) {
+    if (position[0] < bounds[0]) bounds[0] = position[0];
+    if (position[1] < bounds[1]) bounds[1] = position[1];
+    if (position[0] > bounds[2]) bounds[2] = position[0];
+    if (position[1] > bounds[3]) bounds[3] = position[1];
+  }
+  return bounds;
+}
+
+export function getBoundsCenter(bounds: Bounds): Position {
+  return [(bounds[0] + bounds[2]) / 2, (bounds[1] + bounds[3]) / 2];
+}
+
+/** Grows `bounds` on every side by `ratio` times its width or height. */
+export function expandBounds([west, south, east, north]: Bounds, ratio: number): Bounds {
+  const longitudeMargin = (east - west) * ratio;
+  const latitudeMargin = (north - south) * ratio;
+  return [west - longitudeMargin, south - latitudeMargin, east + longitudeMargin, north + latitudeMargin];
+}
