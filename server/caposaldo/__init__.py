@@ -1,0 +1,1 @@
+"""API server and office command line of Caposaldo."""

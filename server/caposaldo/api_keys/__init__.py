@@ -1,0 +1,1 @@
+"""Per-project keys for read-only access."""

@@ -1,0 +1,1 @@
+"""Accounts, Google sign-in, session tokens and the licence check."""

@@ -1,0 +1,1 @@
+"""Raster tiles of a project."""

@@ -1,0 +1,1 @@
+"""Settings, database access, errors and HTTP plumbing that all features share."""

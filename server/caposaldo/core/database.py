@@ -1,0 +1,45 @@
+"""Database engine and schema migration."""
+
+from datetime import UTC, datetime
+from pathlib import Path
+from typing import Any, cast
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import Engine, make_url
+from sqlmodel import Session, create_engine
+
+ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "alembic.ini"
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
+    """Create an engine for an ordinary postgresql:// address."""
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        pool_size=pool_size,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+def create_session(engine: Engine) -> Session:
+    return Session(engine, expire_on_commit=False)
+
+
+def get_driver_connection(session: Session) -> psycopg.Connection[Any]:
+    """Return the psycopg connection of the session's transaction, for COPY and hand-written SQL."""
+    return cast("psycopg.Connection[Any]", session.connection().connection.driver_connection)
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def build_alembic_config(database_url: str) -> Config:
+    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")

@@ -1,0 +1,10 @@
+"""Limits on input. Each is far above real use and bounds the memory or time that one request can take."""
+
+MAX_JSON_BODY_BYTES = 2_000_000
+MAX_ATTACHMENT_BYTES = 15_000_000
+MAX_ATTACHMENTS_PER_OBJECT = 10
+MAX_IMAGE_PIXELS = 50_000_000
+MAX_VERTEX_COUNT = 20_000
+DEFAULT_PAGE_SIZE = 1_000
+MAX_PAGE_SIZE = 10_000
+MAX_SEARCH_QUERY_LENGTH = 200

@@ -1,0 +1,43 @@
+"""Configuration, read from environment variables."""
+
+from typing import Annotated, TypeVar
+
+from pydantic import BeforeValidator, Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from caposaldo.core.errors import InputError
+
+
+def _split_commas(value: object) -> object:
+    return [item.strip() for item in value.split(",") if item.strip()] if isinstance(value, str) else value
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
+
+
+class StorageSettings(DatabaseSettings):
+    media_url: str
+
+
+class ApiSettings(StorageSettings):
+    session_secret: SecretStr = Field(min_length=32)
+    database_pool_size: int = Field(default=8, ge=1, le=32)
+
+
+class GoogleSettings(BaseSettings):
+    google_client_ids: Annotated[list[str], NoDecode, BeforeValidator(_split_commas), Field(min_length=1)]
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read `settings_class` from the environment. The error names each invalid variable but never its value."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
+        raise InputError(f"invalid environment: {'; '.join(problems)}") from None

@@ -1,0 +1,1 @@
+"""Feature objects: validation, the versioned write path and paged reads."""

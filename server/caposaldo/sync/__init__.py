@@ -1,0 +1,1 @@
+"""Idempotent object operations from devices, and device sync reports."""
