@@ -15,3 +15,6 @@ export const MIN_GPS_THRESHOLD_METERS = 1;
 export const MAX_GPS_THRESHOLD_METERS = 50;
 
 export const REQUEST_TIMEOUT_MS = 20_000;
+
+/** The `maxLength` of a text field whose schema gives none. */
+export const DEFAULT_MAX_TEXT_LENGTH = 255;

@@ -1,1 +1,26 @@
-export default {};
+export default {
+  untitled: 'Unnamed object',
+  yes: 'Yes',
+  no: 'No',
+  noValue: 'Not set',
+  edit: 'Edit',
+  guideMe: 'Guide me',
+  delete: 'Delete',
+  deleted: 'Object deleted.',
+  geometryType: { point: 'Point', line: 'Line', polygon: 'Polygon' },
+  vertexCount_one: '{{count, number}} vertex',
+  vertexCount_other: '{{count, number}} vertices',
+  gpsAccuracy: 'GPS ± {{accuracy}}',
+  geometry: 'Geometry',
+  editedByYou: 'Edited by you {{time}}',
+  editedBy: 'Edited by {{name}} {{time}}',
+  edited: 'Edited {{time}}',
+  conflict: { message: 'This object also changed on the server. Choose what to keep.', resolve: 'Resolve conflict' },
+  syncFailure: { title: 'Not synced', details: 'Details' },
+  missing: { title: 'This object is gone', message: 'It was deleted, on this phone or by a colleague.' },
+  deleteDialog: {
+    title: 'Delete “{{title}}”?',
+    newMessage: 'It exists only on this phone. Its photos and links are deleted too, and this cannot be undone.',
+    syncedMessage: 'Its photos and links go with it. At the next sync it is deleted for the whole team.',
+  },
+};

@@ -1,1 +1,21 @@
-export default {};
+export default {
+  title: 'Photos',
+  camera: 'Camera',
+  gallery: 'Gallery',
+  photoLabel: 'Photo {{number}}',
+  remove: 'Remove photo {{number}}',
+  pageNumber: '{{number}} of {{total}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  limitReached: 'An object holds up to {{max}} photos. Remove one to add another.',
+  tooLarge: 'A photo was not added: it is larger than {{size}}.',
+  addFailed: 'The photo could not be added. Check the free space and try again.',
+  denied: {
+    camera: 'Caposaldo may not use the camera. Allow it in the phone’s settings.',
+    gallery: 'Caposaldo may not open your photos. Allow it in the phone’s settings.',
+  },
+  openSettings: 'Open settings',
+  notDownloaded: 'Not downloaded',
+  notDownloadedOffline: 'Open this photo once with a connection, and it stays on the phone.',
+  notDownloadedOnline: 'The download failed, or the photo has not reached the server yet.',
+};

@@ -1,1 +1,19 @@
-export default {};
+export default {
+  title: 'Linked objects',
+  link: 'Link object',
+  unlink: 'Unlink {{title}}',
+  linked: 'Linked',
+  picker: {
+    instruction: 'Tap an object on the map, or choose one nearby.',
+    underTap: 'Several objects are here. Choose one.',
+    distance: '{{distance}} away',
+    confirm: 'Link',
+    chooseAnother: 'Choose another',
+    noneNearby: 'Nothing to link within {{distance}}. Move the map to look further.',
+  },
+  rejection: {
+    duplicate: 'These objects are already linked.',
+    selfLink: 'An object cannot be linked to itself.',
+    targetNotAllowed: 'Objects of this layer cannot be linked here.',
+  },
+};

@@ -1,3 +1,47 @@
-import type en from '../en/form';
-
-export default {} satisfies typeof en;
+export default {
+  newTitle: 'Nuovo oggetto',
+  editTitle: 'Modifica oggetto',
+  save: 'Salva',
+  saveAndAddAnother: 'Salva e aggiungi altro',
+  savedAddNext: 'Salvato. Posiziona il prossimo.',
+  saveFailed: 'Salvataggio non riuscito. I dati inseriti sono ancora qui.',
+  deleteObject: 'Elimina oggetto',
+  editGeometry: { point: 'Sposta', line: 'Modifica', polygon: 'Modifica' },
+  requiredLabel: '{{label}}, obbligatorio',
+  clearField: 'Svuota {{label}}',
+  choose: 'Scegli…',
+  chooseDate: 'Scegli una data…',
+  confirmDate: 'OK',
+  today: 'Oggi',
+  searchOptions: 'Cerca',
+  noOptions: { title: 'Nessun risultato', message: 'Controlla il testo o scrivi meno lettere.' },
+  range: { between: 'da {{min}} a {{max}}', from: 'min {{min}}', upTo: 'max {{max}}' },
+  errors: {
+    required: {
+      text: 'Compila questo campo.',
+      number: 'Inserisci un numero.',
+      integer: 'Inserisci un numero intero.',
+      date: 'Scegli una data.',
+      boolean: 'Scegli Sì o No.',
+      choice: 'Scegli una voce.',
+    },
+    notNumber: 'Inserisci un numero come 1234,5, senza separatore delle migliaia.',
+    ambiguousNumber: 'Scrivi {{thousands}} se sono migliaia, {{decimals}} se sono decimali.',
+    notInteger: 'Inserisci un numero intero, solo cifre.',
+    belowMin: 'Il valore minimo è {{min}}.',
+    aboveMax: 'Il valore massimo è {{max}}.',
+    tooLong: 'Testo troppo lungo: {{length}} caratteri su {{maxLength}}.',
+    invalidOption: 'Questa voce non è più prevista. Scegline un’altra.',
+    invalidValue: 'Valore non valido. Inseriscilo di nuovo.',
+  },
+  recovered: {
+    title: 'Scheda recuperata',
+    message: 'L’app si è chiusa mentre aggiungevi una foto. Controlla i dati e salva.',
+  },
+  discard: {
+    title: 'Scartare le modifiche?',
+    message: 'I valori, le foto e i collegamenti non salvati andranno persi.',
+    confirm: 'Scarta',
+    cancel: 'Continua a compilare',
+  },
+};

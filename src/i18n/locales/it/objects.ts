@@ -1,3 +1,26 @@
-import type en from '../en/objects';
-
-export default {} satisfies typeof en;
+export default {
+  untitled: 'Oggetto senza nome',
+  yes: 'Sì',
+  no: 'No',
+  noValue: 'Non indicato',
+  edit: 'Modifica',
+  guideMe: 'Guidami',
+  delete: 'Elimina',
+  deleted: 'Oggetto eliminato.',
+  geometryType: { point: 'Punto', line: 'Linea', polygon: 'Poligono' },
+  vertexCount_one: '{{count, number}} vertice',
+  vertexCount_other: '{{count, number}} vertici',
+  gpsAccuracy: 'GPS ± {{accuracy}}',
+  geometry: 'Geometria',
+  editedByYou: 'Modificato da te {{time}}',
+  editedBy: 'Modificato da {{name}} {{time}}',
+  edited: 'Modificato {{time}}',
+  conflict: { message: 'L’oggetto è cambiato anche sul server. Scegli cosa tenere.', resolve: 'Risolvi conflitto' },
+  syncFailure: { title: 'Non sincronizzato', details: 'Dettagli' },
+  missing: { title: 'L’oggetto non c’è più', message: 'È stato eliminato, su questo telefono o da un collega.' },
+  deleteDialog: {
+    title: 'Eliminare «{{title}}»?',
+    newMessage: 'Esiste solo su questo telefono. Verranno eliminati anche foto e collegamenti, senza poterli recuperare.',
+    syncedMessage: 'Verranno tolti anche foto e collegamenti. Alla prossima sincronizzazione sarà eliminato per tutta la squadra.',
+  },
+};

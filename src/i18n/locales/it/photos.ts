@@ -1,3 +1,21 @@
-import type en from '../en/photos';
-
-export default {} satisfies typeof en;
+export default {
+  title: 'Foto',
+  camera: 'Scatta',
+  gallery: 'Galleria',
+  photoLabel: 'Foto {{number}}',
+  remove: 'Rimuovi la foto {{number}}',
+  pageNumber: '{{number}} di {{total}}',
+  previous: 'Foto precedente',
+  next: 'Foto successiva',
+  limitReached: 'Un oggetto può avere al massimo {{max}} foto. Rimuovine una per aggiungerne un’altra.',
+  tooLarge: 'Una foto non è stata aggiunta: supera {{size}}.',
+  addFailed: 'Impossibile aggiungere la foto. Controlla lo spazio libero e riprova.',
+  denied: {
+    camera: 'Caposaldo non ha accesso alla fotocamera. Consentilo nelle impostazioni del telefono.',
+    gallery: 'Caposaldo non ha accesso alle foto. Consentilo nelle impostazioni del telefono.',
+  },
+  openSettings: 'Apri impostazioni',
+  notDownloaded: 'Non scaricata',
+  notDownloadedOffline: 'Apri la foto una volta con la connessione e resterà sul telefono.',
+  notDownloadedOnline: 'Il download non è riuscito, oppure la foto non è ancora arrivata sul server.',
+};

@@ -1,3 +1,19 @@
-import type en from '../en/relations';
-
-export default {} satisfies typeof en;
+export default {
+  title: 'Oggetti collegati',
+  link: 'Collega oggetto',
+  unlink: 'Scollega {{title}}',
+  linked: 'Collegato',
+  picker: {
+    instruction: 'Tocca un oggetto sulla mappa o scegline uno vicino.',
+    underTap: 'Qui ci sono più oggetti. Scegline uno.',
+    distance: 'a {{distance}}',
+    confirm: 'Collega',
+    chooseAnother: 'Scegli un altro',
+    noneNearby: 'Niente da collegare entro {{distance}}. Sposta la mappa per cercare più lontano.',
+  },
+  rejection: {
+    duplicate: 'Questi oggetti sono già collegati.',
+    selfLink: 'Un oggetto non può essere collegato a sé stesso.',
+    targetNotAllowed: 'Gli oggetti di questo layer non si possono collegare qui.',
+  },
+};
