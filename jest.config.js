@@ -1,6 +1,8 @@
 const nodeProject = {
   testEnvironment: 'node',
-  transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios', isServer: true } }] },
+  transform: {
+    '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios', isServer: true } }],
+  },
 };
 
 function createComponentProject(platform) {

@@ -1,0 +1,96 @@
+import L from 'leaflet';
+import { type RefAttributes, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import type { MapViewProps } from 'react-native-maps';
+
+import type { MapViewHandle } from '../../../src/platform/types';
+import { addPaddings, fitCoordinates, getRegionCorners, NO_PADDING } from './camera';
+import { LeafletContext, type LeafletContextValue } from './leafletContext';
+import { bindMapEvents } from './mapEvents';
+import { mountedMaps } from './mountedMaps';
+
+const DEFAULT_ANIMATION_MS = 500;
+const DEFAULT_MAX_ZOOM = 20;
+
+function createLeafletMap(container: HTMLElement, props: MapViewProps): L.Map {
+  if (!props.initialRegion) throw new Error('The preview map needs initialRegion');
+  const isZoomEnabled = props.zoomEnabled ?? true;
+  const map = L.map(container, {
+    zoomSnap: 0,
+    minZoom: props.minZoomLevel ?? 0,
+    maxZoom: props.maxZoomLevel ?? DEFAULT_MAX_ZOOM,
+    dragging: props.scrollEnabled ?? true,
+    scrollWheelZoom: isZoomEnabled,
+    touchZoom: isZoomEnabled,
+    wheelPxPerZoomLevel: 30,
+    doubleClickZoom: false,
+    keyboard: false,
+    trackResize: false,
+    fadeAnimation: false,
+    zoomControl: false,
+    attributionControl: false,
+  });
+  fitCoordinates(map, getRegionCorners(props.initialRegion), props.mapPadding ?? NO_PADDING);
+  return map;
+}
+
+/** The `MapView` of react-native-maps, on Leaflet. As on a phone, children render once the map is ready. */
+export default function MapView({ ref, ...props }: MapViewProps & RefAttributes<MapViewHandle>) {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const propsRef = useRef(props);
+  const [leaflet, setLeaflet] = useState<LeafletContextValue | null>(null);
+
+  useLayoutEffect(() => {
+    propsRef.current = props;
+  });
+
+  useEffect(() => {
+    const container = containerRef.current;
+    if (!container) return;
+    let map: L.Map | undefined;
+    const observer = new ResizeObserver(() => {
+      // The navigator hides a covered screen, which has no size then.
+      if (container.clientHeight === 0) return;
+      if (map) {
+        map.invalidateSize();
+        return;
+      }
+      map = createLeafletMap(container, propsRef.current);
+      mountedMaps.add(map);
+      setLeaflet(bindMapEvents(map, () => propsRef.current));
+    });
+    observer.observe(container);
+
+    return () => {
+      observer.disconnect();
+      if (map) mountedMaps.delete(map.off().remove());
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!leaflet) return;
+    propsRef.current.onMapReady?.();
+    leaflet.map.fire('moveend');
+  }, [leaflet]);
+
+  useImperativeHandle(ref, () => {
+    const getMapPadding = () => propsRef.current.mapPadding ?? NO_PADDING;
+    return {
+      animateToRegion(region, durationMs = DEFAULT_ANIMATION_MS) {
+        if (leaflet) fitCoordinates(leaflet.map, getRegionCorners(region), getMapPadding(), durationMs);
+      },
+      fitToCoordinates(coordinates = [], { edgePadding = NO_PADDING, animated = true } = {}) {
+        const padding = addPaddings(getMapPadding(), edgePadding);
+        if (leaflet) fitCoordinates(leaflet.map, coordinates, padding, animated ? DEFAULT_ANIMATION_MS : 0);
+      },
+    };
+  }, [leaflet]);
+
+  const { style, testID, accessibilityLabel, pointerEvents, onLayout, children } = props;
+  return (
+    <View style={[style, { pointerEvents }]} testID={testID} aria-label={accessibilityLabel} onLayout={onLayout}>
+      <div ref={containerRef} style={{ position: 'absolute', inset: 0 }} />
+      {leaflet && <LeafletContext value={leaflet}>{children}</LeafletContext>}
+    </View>
+  );
+}

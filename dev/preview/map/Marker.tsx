@@ -1,0 +1,62 @@
+import L from 'leaflet';
+import { useEffect } from 'react';
+import type { ImageURISource } from 'react-native';
+import type { MapMarkerProps } from 'react-native-maps';
+
+import { createMapEvent, fromLeafletLatLng, toLeafletLatLng, useLayer, useLeaflet } from './leafletContext';
+
+const DEFAULT_ANCHOR = { x: 0.5, y: 1 };
+/** Leaflet adds a marker's vertical pixel position to its offset, so one step has to exceed any screen height. */
+const Z_INDEX_STEP = 10_000;
+
+/** Draws `image` only; child views are not supported. */
+export default function Marker(props: MapMarkerProps) {
+  const { coordinate, anchor = DEFAULT_ANCHOR, opacity = 1, zIndex = 0, draggable = false } = props;
+  // Metro resolves an image to its URI and size in the browser.
+  const { uri = '', width = 0, height = 0 } = props.image as ImageURISource;
+  const { emitMarkerPress } = useLeaflet();
+  const marker = useLayer(() =>
+    L.marker(toLeafletLatLng(coordinate), { icon: L.divIcon(), keyboard: false, bubblingMouseEvents: true }),
+  );
+
+  useEffect(() => {
+    marker.setIcon(
+      L.icon({
+        iconUrl: uri,
+        iconRetinaUrl: uri.replace(/\.png$/, '@3x.png'),
+        iconSize: [width, height],
+        iconAnchor: [anchor.x * width, anchor.y * height],
+      }),
+    );
+    marker.getElement()?.setAttribute('data-testid', props.testID ?? 'map-marker');
+  }, [marker, uri, width, height, anchor.x, anchor.y, props.testID]);
+
+  useEffect(() => {
+    marker.setLatLng([coordinate.latitude, coordinate.longitude]);
+  }, [marker, coordinate.latitude, coordinate.longitude]);
+
+  useEffect(() => {
+    marker.setOpacity(opacity).setZIndexOffset(zIndex * Z_INDEX_STEP);
+    if (draggable) marker.dragging?.enable();
+    else marker.dragging?.disable();
+  }, [marker, opacity, zIndex, draggable]);
+
+  useEffect(() => {
+    const createEvent = (action: string) =>
+      createMapEvent({ action, id: props.identifier, coordinate: fromLeafletLatLng(marker.getLatLng()) });
+    const handlers = {
+      click() {
+        const event = createEvent('marker-press');
+        props.onPress?.(event);
+        emitMarkerPress(event);
+      },
+      dragstart: () => props.onDragStart?.(createEvent('marker-drag-start')),
+      drag: () => props.onDrag?.(createEvent('marker-drag')),
+      dragend: () => props.onDragEnd?.(createEvent('marker-drag-end')),
+    };
+    marker.on(handlers);
+    return () => void marker.off(handlers);
+  });
+
+  return null;
+}

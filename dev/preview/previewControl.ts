@@ -1,0 +1,41 @@
+import { type DeviceState, useDeviceState } from './device/deviceState';
+import { getPointAt } from './map/camera';
+import { getTopmostMap } from './map/mountedMaps';
+
+type Position = [longitude: number, latitude: number];
+
+/** Lets the control panel and the browser tests operate the simulated phone. */
+export const previewControl = {
+  setDevice(state: Partial<DeviceState>): void {
+    useDeviceState.setState(state);
+  },
+
+  getCamera(): { center: Position; zoom: number } {
+    const map = getTopmostMap();
+    const { lng, lat } = map.getCenter();
+    return { center: [lng, lat], zoom: map.getZoom() };
+  },
+
+  /** Resolves when the camera has arrived. */
+  setCamera([longitude, latitude]: Position, zoom?: number): Promise<void> {
+    const map = getTopmostMap();
+    return new Promise((resolve) => {
+      map.flyTo([latitude, longitude], zoom, { duration: 0.001 }).once('moveend', () => resolve());
+    });
+  },
+
+  /** Returns the window coordinates of a position, and whether a tap there would reach the map. */
+  getPixel([longitude, latitude]: Position): { x: number; y: number; isTappable: boolean } {
+    const map = getTopmostMap();
+    const container = map.getContainer();
+    const { left, top } = container.getBoundingClientRect();
+    const { x, y } = getPointAt(map, [latitude, longitude]).add([left, top]);
+    return { x, y, isTappable: container.contains(document.elementFromPoint(x, y)) };
+  },
+};
+
+declare global {
+  interface Window {
+    previewControl: typeof previewControl;
+  }
+}
