@@ -12,6 +12,7 @@ export const colors = {
   accentSoft: '#E3F2FD',
   onAccent: '#FFFFFF',
   gps: '#007AFF',
+  snap: '#C2185B',
   backdrop: 'rgba(0, 0, 0, 0.4)',
   photoBackground: '#000000',
   transparent: 'transparent',
@@ -56,6 +57,11 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 export const radius = { input: 8, card: 12, sheet: 20, pill: 999 } as const;
 
 export const TOUCH_TARGET = 48;
+
+export const INPUT_HEIGHT = 52;
+
+/** Four tiles fit a row on a 360 dp screen. */
+export const PHOTO_TILE_SIZE = 76;
 
 export const PRESSED_OPACITY = 0.65;
 

@@ -1,0 +1,66 @@
+import { selectionAsync } from 'expo-haptics';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import { colors, radius, spacing } from '../../../config/theme';
+import { AppText } from '../../common/components';
+import { useCrosshairSnapTarget } from '../hooks/useCrosshairSnapTarget';
+import type { DrawingViewProps } from '../types/drawingController';
+
+const SIZE = 60;
+const RING_RADIUS = 17;
+const TICKS_PATH = 'M30 4V21M30 39V56M4 30H21M39 30H56';
+
+/** Marks the centre of the map, and says when a vertex placed there would snap. */
+export default function Crosshair(props: DrawingViewProps) {
+  const { t } = useTranslation();
+  const snapTarget = useCrosshairSnapTarget(props);
+  const color = snapTarget ? colors.snap : colors.text;
+  // Sliding along an edge changes the position continuously, and should tick only once.
+  const snapKey = snapTarget?.kind === 'vertex' ? String(snapTarget.position) : snapTarget?.kind;
+
+  useEffect(() => {
+    if (snapKey) void selectionAsync();
+  }, [snapKey]);
+
+  return (
+    <View testID="crosshair" style={styles.frame}>
+      <Svg width={SIZE} height={SIZE} fill="none" strokeLinecap="round">
+        <Reticle color={colors.card} strokeWidth={5} />
+        <Reticle color={color} strokeWidth={2} />
+        <Circle cx={SIZE / 2} cy={SIZE / 2} r={2} fill={color} stroke={colors.card} />
+      </Svg>
+      {snapTarget && (
+        <View style={styles.label}>
+          <AppText variant="captionStrong" color={colors.onAccent}>
+            {t(`drawing.snap.${snapTarget.kind}`)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Reticle({ color, strokeWidth }: { color: string; strokeWidth: number }) {
+  return (
+    <G stroke={color} strokeWidth={strokeWidth}>
+      <Circle cx={SIZE / 2} cy={SIZE / 2} r={RING_RADIUS} />
+      <Path d={TICKS_PATH} />
+    </G>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  label: {
+    position: 'absolute',
+    bottom: '50%',
+    marginBottom: SIZE / 2 + spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.snap,
+  },
+});

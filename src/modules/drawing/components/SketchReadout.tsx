@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { GeometryType } from '../../../types/domain';
+import { computeArea, computeLength, computePerimeter } from '../../../utils/geodesy';
+import { useFormat } from '../../common/hooks/useFormat';
+import { listPositions } from '../rules/sketchGeometry';
+import type { Sketch } from '../types/drawingSession';
+import ReadoutText from './ReadoutText';
+
+interface SketchReadoutProps extends Sketch {
+  geometryType: GeometryType;
+}
+
+function SketchReadout({ geometryType, rings, selectedVertex }: SketchReadoutProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [vertices] = rings;
+  if (vertices.length === 0) {
+    return <ReadoutText title={t(`drawing.readout.empty.${geometryType}`)} detail={t('drawing.readout.emptyHint')} />;
+  }
+
+  if (geometryType === 'point') {
+    const { position, gpsAccuracyMeters } = vertices[0];
+    const source =
+      gpsAccuracyMeters === null
+        ? t('drawing.readout.placedByHand')
+        : t('drawing.readout.gpsAccuracy', { accuracy: format.formatLength(gpsAccuracyMeters) });
+    return <ReadoutText title={format.formatCoordinates(position[0], position[1])} detail={source} />;
+  }
+
+  const positions = listPositions(vertices);
+  const measurement =
+    geometryType === 'line'
+      ? format.formatLength(computeLength(positions))
+      : format.formatArea(Math.max(0, computeArea(rings.map(listPositions))));
+
+  const describeVertices = (): string => {
+    if (selectedVertex) {
+      const total = rings[selectedVertex.ringIndex].length;
+      return t('drawing.readout.selectedVertex', { number: selectedVertex.vertexIndex + 1, total });
+    }
+    const vertexCount = t('drawing.readout.vertexCount', { count: rings.flat().length });
+    if (geometryType === 'line' || positions.length < 3) return vertexCount;
+    const length = format.formatLength(computePerimeter(positions));
+    return `${vertexCount} · ${t('drawing.readout.perimeter', { length })}`;
+  };
+
+  return <ReadoutText isMeasurement title={measurement} detail={describeVertices()} />;
+}
+
+export default memo(SketchReadout);

@@ -1,0 +1,37 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount, useAppStore } from '../../../store/hooks';
+import { showToast } from '../../common/toasts';
+import { readRecoveredTrack } from '../services/trackRecovery';
+import type { DrawingSession } from '../types/drawingSession';
+
+/** Reopens the track that was being walked when the process ended. Call it once, from the stack's first screen. */
+export function useTrackRecovery(): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { services } = useAccount();
+  const resumeDrawing = useAppStore((state) => state.resumeDrawing);
+
+  const reopenTrack = useEffectEvent((session: DrawingSession | null) => {
+    if (!session?.layer) return;
+    const workspaceRoute = {
+      key: 'recovered-track',
+      name: 'Workspace',
+      params: { projectId: session.layer.projectId },
+    };
+    resumeDrawing(session);
+    // The track's form may have been recovered too, and has to stay in front of the map.
+    navigation.dispatch((state) => {
+      const [tabsRoute, ...otherRoutes] = state.routes;
+      const routes = [tabsRoute, workspaceRoute, ...otherRoutes.filter((route) => route.name !== 'Workspace')];
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+    showToast('info', t('drawing.notices.trackRecovered'));
+  });
+
+  useEffect(() => {
+    void readRecoveredTrack(services.recovery).then(reopenTrack);
+  }, [services]);
+}

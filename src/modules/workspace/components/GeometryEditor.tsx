@@ -1,0 +1,84 @@
+import type { Position } from 'geojson';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Layer, Project } from '../../../types/domain';
+import { computeBounds, expandBounds, getOutline } from '../../../utils/bounds';
+import DrawingControls from '../../drawing/components/DrawingControls';
+import DrawingOverlay from '../../drawing/components/DrawingOverlay';
+import { useDrawingController } from '../../drawing/hooks/useDrawingController';
+import { createEditingSession } from '../../drawing/rules/sessionFactories';
+import MapControls from '../../map/components/MapControls';
+import ProjectMap from '../../map/components/ProjectMap';
+import { useVisibleLayers } from '../../map/hooks/useVisibleLayers';
+import type { MapCamera, Viewport } from '../../map/types';
+import type { PlacedGeometry } from '../../objects/types/objectForm';
+
+/** Leaves room for the top bar and the panel around a tall geometry. */
+const BOUNDS_MARGIN_RATIO = 0.8;
+
+interface GeometryEditorProps {
+  project: Project;
+  layer: Layer;
+  objectId: string;
+  placement: PlacedGeometry;
+  onFinish: (placement: PlacedGeometry) => void;
+  onCancel: () => void;
+}
+
+/** Edits a copy of an object's geometry on the project's map. It stores nothing. */
+export default function GeometryEditor({
+  project,
+  layer,
+  objectId,
+  placement,
+  onFinish,
+  onCancel,
+}: GeometryEditorProps) {
+  const cameraRef = useRef<MapCamera>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [session, setSession] = useState(() =>
+    createEditingSession(layer, placement.geometry, placement.gpsAccuracyMeters),
+  );
+  const [initialBounds] = useState(() =>
+    expandBounds(computeBounds(getOutline(placement.geometry)), BOUNDS_MARGIN_RATIO),
+  );
+  const layers = useVisibleLayers(project.id);
+  const filter = useMemo(() => ({ layers }), [layers]);
+  const centerMap = (position: Position): void => cameraRef.current?.centerOn(position);
+
+  const controller = useDrawingController({
+    project,
+    session,
+    editedObjectId: objectId,
+    updateSession: setSession,
+    centerMap,
+    onFinish: ({ geometry, gpsAccuracyMeters }) => onFinish({ geometry, gpsAccuracyMeters }),
+    onClose: onCancel,
+  });
+
+  return (
+    <View testID="geometry-editor" style={styles.screen}>
+      <ProjectMap
+        ref={cameraRef}
+        isDimmed
+        projectId={project.id}
+        filter={filter}
+        hiddenObjectId={objectId}
+        initialBounds={initialBounds}
+        onPress={controller.handleMapPress}
+        onViewportChange={controller.handleCameraChange}
+        onViewportSettle={setViewport}
+      >
+        <DrawingOverlay controller={controller} />
+      </ProjectMap>
+      <DrawingControls controller={controller}>
+        <MapControls projectId={project.id} viewport={viewport} onLocate={centerMap} />
+      </DrawingControls>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});
