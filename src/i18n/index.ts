@@ -1,9 +1,10 @@
 import { createInstance } from 'i18next';
 
+import type { Language } from '../types/domain';
 import en from './locales/en';
 import it from './locales/it';
 
-export type Language = 'it' | 'en';
+export type { Language };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -3,7 +3,7 @@ import 'dayjs/locale/it';
 import type { TFunction } from 'i18next';
 
 import { BYTES_PER_MEGABYTE } from '../config/limits';
-import type { Language } from '../i18n';
+import type { Language } from '../types/domain';
 
 const SQUARE_METERS_PER_HECTARE = 10_000;
 const METERS_PER_KILOMETER = 1000;
@@ -43,7 +43,8 @@ export class Formatter {
   /** Writes megabytes or gigabytes. Anything above zero is at least 0.1 MB. */
   formatBytes(bytes: number): string {
     const megabytes = Math.ceil((10 * bytes) / BYTES_PER_MEGABYTE) / 10;
-    const [value, unit] = megabytes < MEGABYTES_PER_GIGABYTE ? [megabytes, 'MB'] : [megabytes / MEGABYTES_PER_GIGABYTE, 'GB'];
+    const [value, unit] =
+      megabytes < MEGABYTES_PER_GIGABYTE ? [megabytes, 'MB'] : [megabytes / MEGABYTES_PER_GIGABYTE, 'GB'];
     return `${this.formatNumber(value < 10 ? Math.round(value * 10) / 10 : Math.round(value))} ${unit}`;
   }
 

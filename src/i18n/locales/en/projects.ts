@@ -1,1 +1,21 @@
-export default {};
+export default {
+  count_one: '1 project',
+  count_other: '{{count, number}} projects',
+  refresh: 'Refresh projects',
+  downloaded: 'Downloaded',
+  notDownloaded: 'Not downloaded',
+  accessRemoved: 'Access removed',
+  accessRemovedHint: 'Your work stays on this phone. Ask your administrator for access to sync it.',
+  download: 'Download',
+  toSync: '{{count, number}} to sync',
+  nothingToSync: 'Nothing to sync',
+  syncedAt: 'Synced {{time}}',
+  neverSynced: 'Never synced',
+  empty: 'No projects assigned yet.',
+  emptyHint: 'Ask your administrator to add you to a project.',
+  emptyOffline: 'You are offline',
+  emptyOfflineHint: 'Connect to see your projects.',
+  offline: 'You are offline. Downloaded projects work as usual.',
+  refreshFailed: 'Could not refresh the list',
+  readOnlyHint: 'Your data stays on this phone. Connect to check your licence.',
+};

@@ -1,1 +1,28 @@
-export default {};
+export default {
+  role: { operator: 'Operator', lead: 'Team lead' },
+  licenceUntil: 'licence until {{date}}',
+  language: 'Language',
+  gpsThreshold: 'GPS accuracy threshold',
+  gpsThresholdHint: 'Less accurate positions are refused.',
+  decreaseThreshold: 'Lower the threshold',
+  increaseThreshold: 'Raise the threshold',
+  offlineData: 'Offline data',
+  noOfflineData: 'No offline data',
+  noOfflineDataHint: 'Download a project to work without a connection.',
+  storageBreakdown: 'Map {{map}} · photos {{photos}} · objects {{objects}}',
+  changeMapDetail: 'Change map detail',
+  freePhotos: 'Free synced photos ({{size}})',
+  photosFreed: 'Space freed. The photos download again when you open them.',
+  removeOfflineData: 'Remove offline data',
+  removalBlocked_one: 'Sync 1 change before removing.',
+  removalBlocked_other: 'Sync {{count, number}} changes before removing.',
+  removalTitle: 'Remove offline data?',
+  removalMessage: 'The map, objects and photos of {{name}} are removed from this phone. They stay on the server.',
+  remove: 'Remove',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'You need a connection to sign in again. Your downloaded projects stay on this phone.',
+  signOutPending_one:
+    '1 change is not synced yet. It stays on this phone, and only you can sync it, after signing in again.',
+  signOutPending_other:
+    '{{count, number}} changes are not synced yet. They stay on this phone, and only you can sync them, after signing in again.',
+};

@@ -1,3 +1,36 @@
 import type en from '../en/download';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Scarica progetto',
+  extent: 'Area del progetto sulla mappa',
+  mapDetail: 'Dettaglio mappa',
+  zoomRange: 'Zoom {{zoomMin}}–{{zoomMax}}',
+  lessDetail: 'Meno dettaglio',
+  moreDetail: 'Più dettaglio',
+  detail: {
+    towns: 'Si vedono solo centri abitati e fiumi.',
+    mainRoads: 'Si vedono le strade principali.',
+    streets: 'Si vedono strade ed edifici.',
+    full: 'Nitida da vicino, con i nomi delle vie.',
+  },
+  estimatedSize: 'Spazio stimato',
+  objects: 'Oggetti',
+  freeSpace: 'Spazio libero',
+  estimating: 'Stima dello spazio…',
+  start: 'Scarica',
+  startAnyway: 'Scarica comunque',
+  step: { schema: 'Download dei livelli…', objects: 'Download degli oggetti…', tiles: 'Download della mappa…' },
+  progress: '{{completedCount, number}} di {{totalCount, number}}',
+  lowStorageTitle: 'Memoria quasi piena',
+  lowStorage: 'Dopo il download resterebbero meno di 100 MB liberi. Riduci il dettaglio o libera spazio.',
+  noBasemap: 'Questo progetto non ha ancora una mappa. Gli oggetti compaiono su una griglia.',
+  replacesMap: 'Viene sostituita solo la mappa. Oggetti e foto restano come sono.',
+  leaveTitle: 'Interrompere il download?',
+  leaveMessage: 'Quanto scaricato finora non viene conservato.',
+  stop: 'Interrompi il download',
+  keepGoing: 'Continua a scaricare',
+  cancelled: 'Download annullato. Sul telefono non è cambiato nulla.',
+  failed: 'Download non riuscito, non è cambiato nulla',
+  done: 'Pronto per l’uso offline.',
+  open: 'Apri progetto',
+} satisfies typeof en;

@@ -16,7 +16,14 @@ interface ScreenProps extends ScreenHeaderProps {
   overlay?: ReactNode;
 }
 
-export default function Screen({ children, isScrollable = true, scrollViewRef, footer, overlay, ...header }: ScreenProps) {
+export default function Screen({
+  children,
+  isScrollable = true,
+  scrollViewRef,
+  footer,
+  overlay,
+  ...header
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   // On a tab, the tab bar already keeps the content clear of the home bar.
   const bottomInset = header.onBack ? insets.bottom : 0;

@@ -16,7 +16,13 @@ export interface ScreenHeaderProps {
   headerAction?: ReactNode;
 }
 
-export default function ScreenHeader({ title, subtitle, onBack, backIcon = 'arrow-back', headerAction }: ScreenHeaderProps) {
+export default function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  backIcon = 'arrow-back',
+  headerAction,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const backLabel = backIcon === 'close' ? t('common.close') : t('common.back');

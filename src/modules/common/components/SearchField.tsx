@@ -31,7 +31,12 @@ export default function SearchField({ label, value, onChangeText, ...inputProps 
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton icon="cancel" color={colors.textSecondary} label={t('common.clear')} onPress={() => onChangeText('')} />
+        <IconButton
+          icon="cancel"
+          color={colors.textSecondary}
+          label={t('common.clear')}
+          onPress={() => onChangeText('')}
+        />
       )}
     </View>
   );

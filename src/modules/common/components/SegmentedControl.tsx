@@ -13,7 +13,13 @@ interface SegmentedControlProps<Value> {
   hasError?: boolean;
 }
 
-export default function SegmentedControl<Value>({ label, options, value, onChange, hasError }: SegmentedControlProps<Value>) {
+export default function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  hasError,
+}: SegmentedControlProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, hasError && styles.invalidTrack]}>
       {options.map((option) => {

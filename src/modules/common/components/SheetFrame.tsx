@@ -28,7 +28,14 @@ interface SheetFrameProps {
 }
 
 /** A scrollable bottom sheet, open while it is mounted. */
-export default function SheetFrame({ children, onClose, title, hasBackdrop = true, snapPoints, testID }: SheetFrameProps) {
+export default function SheetFrame({
+  children,
+  onClose,
+  title,
+  hasBackdrop = true,
+  snapPoints,
+  testID,
+}: SheetFrameProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { SyncState } from '../../../types';
+import type { SyncState } from '../../../types/domain';
 import Badge, { type BadgeProps } from './Badge';
 
 const APPEARANCES: Record<SyncState, Omit<BadgeProps, 'label'>> = {

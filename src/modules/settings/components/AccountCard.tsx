@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../../store/hooks';
+import { getLastLicensedDate } from '../../auth/utils/licence';
+import { Card, InitialsAvatar, ListRow } from '../../common/components';
+import { useFormat } from '../../common/hooks/useFormat';
+
+export default function AccountCard() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { user } = useAccount();
+  const role = t(`settings.role.${user.role}`);
+  const licence = t('settings.licenceUntil', { date: format.formatDate(getLastLicensedDate(user.licenceValidUntil)) });
+
+  return (
+    <Card>
+      <ListRow
+        leading={<InitialsAvatar name={user.displayName} />}
+        title={user.displayName}
+        subtitle={`${user.email}\n${role} · ${licence}`}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+
+import DownloadScreen from '../modules/projects/screens/DownloadScreen';
+import ConflictScreen from '../modules/sync/screens/ConflictScreen';
+import PendingListScreen from '../modules/sync/screens/PendingListScreen';
+import SyncCenterScreen from '../modules/sync/screens/SyncCenterScreen';
+import TeamScreen from '../modules/sync/screens/TeamScreen';
+import type { RootStackParamList } from '../types/navigation';
+import MainTabs from './MainTabs';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+export default function RootStack() {
+  return (
+    // Android rebuilds a native map, with all its children, each time that its screen is detached.
+    <Stack.Navigator detachInactiveScreens={false} screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Download" component={DownloadScreen} />
+      <Stack.Screen name="SyncCenter" component={SyncCenterScreen} />
+      <Stack.Screen name="PendingList" component={PendingListScreen} />
+      <Stack.Screen name="Conflict" component={ConflictScreen} />
+      <Stack.Screen name="Team" component={TeamScreen} />
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import type { StateCreator } from 'zustand';
+
+import type { DevicePlatform } from '../platform/types';
+import type { DrawingSlice } from './drawingSlice';
+import type { NetworkSlice } from './networkSlice';
+import type { SessionSlice } from './sessionSlice';
+import type { SettingsSlice } from './settingsSlice';
+import type { SyncSlice } from './syncSlice';
+
+export type AppState = DrawingSlice & NetworkSlice & SessionSlice & SettingsSlice & SyncSlice;
+
+export interface StoreDependencies {
+  platform: DevicePlatform;
+}
+
+export type SliceCreator<Slice> = (dependencies: StoreDependencies) => StateCreator<AppState, [], [], Slice>;

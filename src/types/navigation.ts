@@ -1,0 +1,40 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { ObjectFormResults, ObjectFormSource } from '../modules/objects/types/objectForm';
+import type { Geometry } from './featureObject';
+
+export type TabParamList = {
+  Projects: undefined;
+  Sync: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Download: { projectId: string };
+  Workspace: { projectId: string };
+  ObjectForm: ObjectFormSource | ObjectFormResults;
+  LinkPicker: { layerId: string; objectId: string; geometry: Geometry; linkedObjectIds: string[] };
+  PhotoViewer: { objectId: string; attachmentIds: string[]; initialIndex: number; title: string };
+  SyncCenter: undefined;
+  PendingList: undefined;
+  Team: undefined;
+  Conflict: { objectId: string };
+};
+
+export type RootScreenProps<Route extends keyof RootStackParamList> = StackScreenProps<RootStackParamList, Route>;
+
+export type TabScreenProps<Route extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Route>,
+  RootScreenProps<'Tabs'>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
