@@ -1,0 +1,1 @@
+"""Generator of the invented town of Borgo Serena. Geometry is in metres east and north of its main square."""

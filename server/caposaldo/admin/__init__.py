@@ -1,0 +1,1 @@
+"""The office administrator's services. They flush, and the caller commits."""

@@ -1,0 +1,1 @@
+"""The `caposaldo` command: one module per command group."""

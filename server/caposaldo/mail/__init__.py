@@ -1,0 +1,1 @@
+"""Mail to users: its texts and its delivery."""
