@@ -28,10 +28,10 @@ export default {
     notNumber: 'Enter a number such as 1234.5, with no thousands separator.',
     ambiguousNumber: 'Write {{thousands}} for thousands, or {{decimals}} for decimals.',
     notInteger: 'Enter a whole number, in digits only.',
-    belowMin: 'Enter {{min}} or more.',
-    aboveMax: 'Enter {{max}} or less.',
+    belowMinimum: 'Enter {{min}} or more.',
+    aboveMaximum: 'Enter {{max}} or less.',
     tooLong: 'Too long: {{length}} characters out of {{maxLength}}.',
-    invalidOption: 'This option is no longer offered. Choose another.',
+    invalidChoice: 'This option is no longer offered. Choose another.',
     invalidValue: 'This value is not valid. Enter it again.',
   },
   recovered: {

@@ -14,7 +14,6 @@ export default {
   geometry: 'Geometry',
   editedByYou: 'Edited by you {{time}}',
   editedBy: 'Edited by {{name}} {{time}}',
-  edited: 'Edited {{time}}',
   conflict: { message: 'This object also changed on the server. Choose what to keep.', resolve: 'Resolve conflict' },
   syncFailure: { title: 'Not synced', details: 'Details' },
   missing: { title: 'This object is gone', message: 'It was deleted, on this phone or by a colleague.' },

@@ -8,12 +8,11 @@ export default {
     underTap: 'Several objects are here. Choose one.',
     distance: '{{distance}} away',
     confirm: 'Link',
-    chooseAnother: 'Choose another',
-    noneNearby: 'Nothing to link within {{distance}}. Move the map to look further.',
+    noneNearby: 'Nothing to link within {{distance}}. Move the map and tap an object further away.',
   },
   rejection: {
-    duplicate: 'These objects are already linked.',
+    duplicateLink: 'These objects are already linked.',
     selfLink: 'An object cannot be linked to itself.',
-    targetNotAllowed: 'Objects of this layer cannot be linked here.',
+    layerNotAllowed: 'Objects of this layer cannot be linked here.',
   },
 };

@@ -28,10 +28,10 @@ export default {
     notNumber: 'Inserisci un numero come 1234,5, senza separatore delle migliaia.',
     ambiguousNumber: 'Scrivi {{thousands}} se sono migliaia, {{decimals}} se sono decimali.',
     notInteger: 'Inserisci un numero intero, solo cifre.',
-    belowMin: 'Il valore minimo è {{min}}.',
-    aboveMax: 'Il valore massimo è {{max}}.',
+    belowMinimum: 'Il valore minimo è {{min}}.',
+    aboveMaximum: 'Il valore massimo è {{max}}.',
     tooLong: 'Testo troppo lungo: {{length}} caratteri su {{maxLength}}.',
-    invalidOption: 'Questa voce non è più prevista. Scegline un’altra.',
+    invalidChoice: 'Questa voce non è più prevista. Scegline un’altra.',
     invalidValue: 'Valore non valido. Inseriscilo di nuovo.',
   },
   recovered: {

@@ -8,12 +8,11 @@ export default {
     underTap: 'Qui ci sono più oggetti. Scegline uno.',
     distance: 'a {{distance}}',
     confirm: 'Collega',
-    chooseAnother: 'Scegli un altro',
-    noneNearby: 'Niente da collegare entro {{distance}}. Sposta la mappa per cercare più lontano.',
+    noneNearby: 'Niente da collegare entro {{distance}}. Sposta la mappa e tocca un oggetto più lontano.',
   },
   rejection: {
-    duplicate: 'Questi oggetti sono già collegati.',
+    duplicateLink: 'Questi oggetti sono già collegati.',
     selfLink: 'Un oggetto non può essere collegato a sé stesso.',
-    targetNotAllowed: 'Gli oggetti di questo layer non si possono collegare qui.',
+    layerNotAllowed: 'Gli oggetti di questo layer non si possono collegare qui.',
   },
 };

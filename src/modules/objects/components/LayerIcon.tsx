@@ -1,8 +1,7 @@
 import { layerColors } from '../../../config/theme';
-import type { GeometryType, Layer } from '../../../types/domain';
-import { IconAvatar, type IconName } from '../../common/components';
-
-const GEOMETRY_ICONS: Record<GeometryType, IconName> = { point: 'place', line: 'timeline', polygon: 'pentagon' };
+import type { Layer } from '../../../types';
+import { IconAvatar } from '../../common/components';
+import { GEOMETRY_ICONS } from '../../common/geometryIcons';
 
 interface LayerIconProps {
   layer: Pick<Layer, 'geometryType' | 'color'>;

@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form';
 
-import type { FeatureObject, Layer, ObjectContent } from '../../../types/domain';
+import type { FeatureObject, Layer, ObjectContent } from '../../../types';
 
 export type PlacedGeometry = Pick<ObjectContent, 'geometry' | 'gpsAccuracyMeters'>;
 
@@ -38,3 +38,9 @@ export type ObjectFormSource =
   | ({ mode: 'create'; layerId: string } & PlacedGeometry)
   | { mode: 'edit'; objectId: string }
   | { mode: 'recover'; objectId: string; snapshot: ObjectFormSnapshot };
+
+/** What the geometry editor and the link picker merge into the params of the form under them. */
+export interface ObjectFormResults {
+  editedGeometry?: PlacedGeometry;
+  pickedObject?: { localId: string };
+}

@@ -1,17 +1,20 @@
 import { DEFAULT_MAX_TEXT_LENGTH } from '../../../config/limits';
-import type { Attributes, AttributeValue, FieldDef } from '../../../types/domain';
+import type { Attributes, AttributeValue, FieldDef } from '../../../types';
 
 const DATE_PATTERN = /^(?!0000)\d{4}-\d{2}-\d{2}$/;
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
 
 export type AttributeErrorCode =
   | 'required'
   | 'invalidType'
   | 'notInteger'
-  | 'belowMin'
-  | 'aboveMax'
+  | 'belowMinimum'
+  | 'aboveMaximum'
   | 'tooLong'
+  | 'invalidCharacter'
   | 'invalidDate'
-  | 'invalidOption';
+  | 'invalidChoice';
 
 export interface AttributeError {
   key: string;
@@ -29,6 +32,7 @@ export function validateAttributes(fields: FieldDef[], attributes: Attributes): 
 /** Returns the reason that `value` is not valid for `field`, or null if it is. */
 export function getValueError(field: FieldDef, value: AttributeValue): AttributeErrorCode | null {
   if (value === null) return field.required ? 'required' : null;
+  if (field.required && typeof value === 'string' && value.trim() === '') return 'required';
 
   switch (field.type) {
     case 'text':
@@ -43,7 +47,7 @@ export function getValueError(field: FieldDef, value: AttributeValue): Attribute
       return isCalendarDate(value) ? null : 'invalidDate';
     case 'choice':
       if (typeof value !== 'string') return 'invalidType';
-      return field.options?.includes(value) ? null : 'invalidOption';
+      return field.options?.includes(value) ? null : 'invalidChoice';
   }
 }
 
@@ -66,14 +70,14 @@ export function countCharacters(text: string): number {
 }
 
 function getTextError(field: FieldDef, text: string): AttributeErrorCode | null {
-  if (field.required && text.trim() === '') return 'required';
+  if (UNSTORABLE_CHARACTER_PATTERN.test(text)) return 'invalidCharacter';
   return countCharacters(text) > getMaxLength(field) ? 'tooLong' : null;
 }
 
 function getNumberError(field: FieldDef, value: number): AttributeErrorCode | null {
   if (field.type === 'integer' && !Number.isSafeInteger(value)) return 'notInteger';
-  if (value < (field.min ?? -Infinity)) return 'belowMin';
-  if (value > (field.max ?? Infinity)) return 'aboveMax';
+  if (value < (field.min ?? -Infinity)) return 'belowMinimum';
+  if (value > (field.max ?? Infinity)) return 'aboveMaximum';
   return null;
 }
 

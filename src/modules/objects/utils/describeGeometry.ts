@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Geometry } from '../../../types/domain';
+import type { Geometry } from '../../../types';
 import type { Formatter } from '../../../utils/Formatter';
 import { computeArea, computeLength } from '../../../utils/geodesy';
 import type { PlacedGeometry } from '../types/objectForm';
@@ -18,7 +18,11 @@ export function formatGeometryMeasure(geometry: Geometry, format: Formatter): st
 }
 
 /** Writes the shape and how it was placed, such as "Line · 4 vertices · GPS ± 3 m". */
-export function describePlacement({ geometry, gpsAccuracyMeters }: PlacedGeometry, format: Formatter, t: TFunction): string {
+export function describePlacement(
+  { geometry, gpsAccuracyMeters }: PlacedGeometry,
+  format: Formatter,
+  t: TFunction,
+): string {
   const parts = describeShape(geometry, t);
   if (gpsAccuracyMeters !== null) {
     parts.push(t('objects.gpsAccuracy', { accuracy: format.formatLength(gpsAccuracyMeters) }));

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { FieldDef } from '../../../types/domain';
+import type { FieldDef } from '../../../types';
 import type { Formatter } from '../../../utils/Formatter';
 import type { FieldInput } from '../types/objectForm';
 import { countCharacters, getMaxLength } from './attributeValidation';
@@ -10,7 +10,12 @@ import { formatNumberInput } from './numberInput';
 const COUNTER_THRESHOLD_RATIO = 0.8;
 
 /** Returns what the user has to correct in `input`, or null if it is valid. */
-export function getInputErrorMessage(field: FieldDef, input: FieldInput, format: Formatter, t: TFunction): string | null {
+export function getInputErrorMessage(
+  field: FieldDef,
+  input: FieldInput,
+  format: Formatter,
+  t: TFunction,
+): string | null {
   const code = getInputError(field, input, format.language);
   const text = String(input).trim();
 
@@ -21,13 +26,14 @@ export function getInputErrorMessage(field: FieldDef, input: FieldInput, format:
       return t(`form.errors.required.${field.type}`);
     case 'ambiguousNumber':
       return t('form.errors.ambiguousNumber', { thousands: text.replace(/[.,]/, ''), decimals: `${text}0` });
-    case 'belowMin':
-      return t('form.errors.belowMin', formatRange(field, format));
-    case 'aboveMax':
-      return t('form.errors.aboveMax', formatRange(field, format));
+    case 'belowMinimum':
+      return t('form.errors.belowMinimum', formatRange(field, format));
+    case 'aboveMaximum':
+      return t('form.errors.aboveMaximum', formatRange(field, format));
     case 'tooLong':
       return t('form.errors.tooLong', { length: countCharacters(text), maxLength: getMaxLength(field) });
     case 'invalidType':
+    case 'invalidCharacter':
     case 'invalidDate':
       return t('form.errors.invalidValue');
     default:

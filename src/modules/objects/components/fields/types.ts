@@ -1,0 +1,11 @@
+import type { FieldDef } from '../../../../types';
+import type { FieldInput } from '../../types/objectForm';
+
+export interface FieldControlProps {
+  field: FieldDef;
+  /** The accessible name: the field's label, and whether it is required. */
+  label: string;
+  input: FieldInput;
+  hasError: boolean;
+  onChange: (input: FieldInput) => void;
+}

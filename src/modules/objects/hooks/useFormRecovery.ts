@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useAccount } from '../../../store/hooks';
+import type { ObjectFormSnapshot } from '../types/objectForm';
+
+/** Reopens the form that was waiting for the camera or the gallery when the system ended the app. */
+export function useFormRecovery(): void {
+  const navigation = useNavigation();
+  const { services } = useAccount();
+
+  useEffect(() => {
+    void services.recovery.get<ObjectFormSnapshot>('form').then((snapshot) => {
+      if (snapshot) navigation.navigate('ObjectForm', { mode: 'recover', objectId: snapshot.objectId, snapshot });
+    });
+  }, [navigation, services]);
+}

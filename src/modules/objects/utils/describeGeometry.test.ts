@@ -1,0 +1,35 @@
+import { buildPosition } from '../../../../tests/support/drawingBuilders';
+import { getTextArguments } from '../../../../tests/support/formFixtures';
+import { describePlacement, formatGeometryMeasure } from './describeGeometry';
+
+const ring = [
+  buildPosition(0, 0),
+  buildPosition(20, 0),
+  buildPosition(20, 10),
+  buildPosition(0, 10),
+  buildPosition(0, 0),
+];
+const point = { type: 'Point', coordinates: [11.1, 46.05] };
+const polygon = { type: 'Polygon', coordinates: [ring] };
+
+test.each([
+  [point, '46.05000, 11.10000'],
+  [{ type: 'LineString', coordinates: ring.slice(0, 3) }, '30 m'],
+  [polygon, '200 m²'],
+])('measures geometry %#', (geometry, expected) => {
+  const [format] = getTextArguments('en');
+
+  expect(formatGeometryMeasure(geometry, format)).toBe(expected);
+});
+
+test('does not count the closing vertex of a polygon', () => {
+  const placement = { geometry: polygon, gpsAccuracyMeters: null };
+
+  expect(describePlacement(placement, ...getTextArguments('en'))).toBe('Polygon · 4 vertices');
+});
+
+test('states the accuracy of a geometry placed by GPS', () => {
+  const placement = { geometry: point, gpsAccuracyMeters: 2.5 };
+
+  expect(describePlacement(placement, ...getTextArguments('it'))).toBe('Punto · GPS ± 2,5 m');
+});

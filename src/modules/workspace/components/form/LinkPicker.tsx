@@ -1,0 +1,127 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, shadows, spacing } from '../../../../config/theme';
+import type { Geometry, Layer } from '../../../../types';
+import { computeBounds, getOutline } from '../../../../utils/bounds';
+import { AppText, Banner, Button, Screen } from '../../../common/components';
+import { useFormat } from '../../../common/hooks/useFormat';
+import GeometryShape from '../../../map/components/GeometryShape';
+import MapControls from '../../../map/components/MapControls';
+import ProjectMap from '../../../map/components/ProjectMap';
+import SelectionHighlight from '../../../map/components/SelectionHighlight';
+import type { MapCamera, ObjectSummary, Viewport } from '../../../map/types';
+import { findNearestPosition, getGeometryCenter } from '../../../map/utils/geometryDistance';
+import LinkCandidateList, { type LinkCandidate } from '../../../relations/components/LinkCandidateList';
+import { getLinkRejection } from '../../../relations/utils/linkRules';
+import { NEARBY_RADIUS_METERS, useLinkCandidates } from '../../hooks/useLinkCandidates';
+
+interface LinkPickerProps {
+  objectId: string;
+  layer: Layer;
+  geometry: Geometry;
+  linkedObjectIds: string[];
+  onPick: (objectId: string) => void;
+  onCancel: () => void;
+}
+
+export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds, onPick, onCancel }: LinkPickerProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const camera = useRef<MapCamera>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [tappedCandidates, setTappedCandidates] = useState<LinkCandidate[]>([]);
+  const [selected, setSelected] = useState<LinkCandidate | null>(null);
+  const origin = getGeometryCenter(geometry);
+  const { filter, nearbyCandidates, toCandidates } = useLinkCandidates(layer, objectId, origin);
+  const candidates = tappedCandidates.length > 0 ? tappedCandidates : nearbyCandidates;
+  const rejection = selected && getLinkRejection({ objectId, layer, linkedObjectIds }, selected);
+
+  const handleObjectsPress = (objects: ObjectSummary[]): void => {
+    const hits = toCandidates(objects);
+    setTappedCandidates(hits);
+    setSelected(hits.length === 1 ? hits[0] : null);
+  };
+
+  const handleSelect = (candidate: LinkCandidate): void => {
+    setSelected(candidate);
+    camera.current?.centerOn(findNearestPosition(candidate.geometry, viewport?.center ?? origin));
+  };
+
+  const getInstruction = (): string => {
+    if (tappedCandidates.length > 1) return t('relations.picker.underTap');
+    if (candidates?.length !== 0) return t('relations.picker.instruction');
+    return t('relations.picker.noneNearby', { distance: format.formatLength(NEARBY_RADIUS_METERS) });
+  };
+
+  return (
+    <Screen
+      title={t('relations.link')}
+      subtitle={filter.layers.map(({ name }) => name).join(', ')}
+      onBack={onCancel}
+      isScrollable={false}
+      footer={
+        <Button
+          icon="link"
+          label={t('relations.picker.confirm')}
+          disabled={!selected || rejection !== null}
+          disabledHint={rejection ? t(`relations.rejection.${rejection}`) : getInstruction()}
+          onPress={() => selected && onPick(selected.localId)}
+        />
+      }
+    >
+      <View style={styles.map}>
+        <ProjectMap
+          ref={camera}
+          projectId={layer.projectId}
+          filter={filter}
+          initialBounds={computeBounds(getOutline(geometry))}
+          onObjectsPress={handleObjectsPress}
+          onViewportSettle={setViewport}
+        >
+          <GeometryShape geometry={geometry} color={layer.color} isDashed />
+          {selected && <SelectionHighlight geometry={selected.geometry} color={selected.layer.color} />}
+        </ProjectMap>
+        <View style={styles.mapControls}>
+          <MapControls
+            projectId={layer.projectId}
+            viewport={viewport}
+            onLocate={(position) => camera.current?.centerOn(position)}
+          />
+        </View>
+      </View>
+      <View style={styles.panel}>
+        <View style={styles.message}>
+          {rejection ? (
+            <Banner tone="warning" icon="link-off" message={t(`relations.rejection.${rejection}`)} />
+          ) : (
+            <AppText variant="detail" color={colors.textSecondary}>
+              {getInstruction()}
+            </AppText>
+          )}
+        </View>
+        <LinkCandidateList
+          candidates={candidates ?? []}
+          linkedObjectIds={linkedObjectIds}
+          selectedId={selected?.localId}
+          onSelect={handleSelect}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 3, marginBottom: -radius.sheet },
+  mapControls: { position: 'absolute', left: 0, right: 0, bottom: radius.sheet, pointerEvents: 'box-none' },
+  // A fixed share of the screen, so that the map does not resize under the user's finger.
+  panel: {
+    flex: 2,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+    ...shadows.sheet,
+  },
+  message: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});
