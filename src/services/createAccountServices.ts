@@ -82,7 +82,6 @@ async function createContext(options: AccountServicesOptions): Promise<ServiceCo
   const changes = new ChangeEmitter();
   const connection = await platform.openDatabase(`${storageName}.db`);
   return {
-    accountId,
     directory: storageName,
     api: new ApiClient(options),
     changes,

@@ -1,0 +1,3 @@
+export { ApiClient, signInWithGoogle, type ApiClientOptions } from './ApiClient';
+export { ApiError, isNotFoundError } from './ApiError';
+export type * from './wireTypes';

@@ -1,0 +1,2 @@
+export { AppError } from './AppError';
+export { createAccountServices, type AccountServices } from './createAccountServices';

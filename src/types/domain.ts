@@ -1,0 +1,3 @@
+export type * from './featureObject';
+export type * from './project';
+export type * from './sync';
