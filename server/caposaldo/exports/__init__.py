@@ -1,0 +1,1 @@
+"""Export of objects to files."""

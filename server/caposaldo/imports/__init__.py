@@ -1,0 +1,1 @@
+"""Import of objects and addresses from files."""

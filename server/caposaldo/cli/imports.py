@@ -1,0 +1,128 @@
+"""The import commands. Each loads its service when it runs, because the GIS libraries are slow to load."""
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from caposaldo.admin.projects import get_project
+from caposaldo.cli.context import DryRunOption, ProjectArgument, open_session
+from caposaldo.cli.layers import get_layer
+from caposaldo.cli.output import print_line, print_table, show_progress
+from caposaldo.imports.errors import InvalidRowsError
+from caposaldo.imports.schemas import DateOrder, DecimalSeparator, ImportOptions, ImportResult
+
+MAX_TABLE_ROW_COUNT = 500
+
+FileArgument = Annotated[
+    Path,
+    typer.Argument(
+        metavar="FILE", exists=True, dir_okay=False, help="GeoPackage, Shapefile (.shp or .zip), GeoJSON, CSV or XLSX."
+    ),
+]
+CrsOption = Annotated[str | None, typer.Option(help="The file's coordinate system, such as EPSG:3003.")]
+XFieldOption = Annotated[str | None, typer.Option(help="The column with the longitude or easting.")]
+YFieldOption = Annotated[str | None, typer.Option(help="The column with the latitude or northing.")]
+WktFieldOption = Annotated[str | None, typer.Option(help="The column with the geometry as WKT.")]
+SourceLayerOption = Annotated[str | None, typer.Option(help="The layer or sheet to read, if the file has several.")]
+DecimalSeparatorOption = Annotated[DecimalSeparator | None, typer.Option(help="For numbers such as 1.234.")]
+OutsideExtentOption = Annotated[
+    bool, typer.Option("--allow-outside-extent", help="Accept positions that are far from the project.")
+]
+
+
+@contextmanager
+def report_import() -> Iterator[Callable[[int, int], None]]:
+    """Show the progress of an import, and list the invalid rows if it fails."""
+    try:
+        with show_progress("Importing, step") as report_progress:
+            yield report_progress
+    except InvalidRowsError as error:
+        rows = [(item.row_number, item.column, item.cause) for item in error.row_errors]
+        if len(rows) <= MAX_TABLE_ROW_COUNT:
+            print_table(["Row", "Column", "Cause"], rows)
+        else:
+            # rich takes a millisecond to lay out a row. A cause quotes cell text with its control characters escaped.
+            typer.echo("\n".join(f"Row {number}, column {column!r}: {cause}" for number, column, cause in rows))
+        raise
+
+
+def print_result(result: ImportResult, summary: str, dry_run: bool) -> None:
+    for notice in result.notices:
+        print_line(f"Note: {notice}")
+    print_line(f"Dry run, nothing stored. {summary}" if dry_run else summary)
+
+
+def import_object_file(
+    project_id: ProjectArgument,
+    layer_key: Annotated[str, typer.Argument(metavar="LAYER", help="The layer's key.")],
+    path: FileArgument,
+    key_field: Annotated[
+        str | None, typer.Option(help="Update the object that has the row's value in this field.")
+    ] = None,
+    crs: CrsOption = None,
+    x_field: XFieldOption = None,
+    y_field: YFieldOption = None,
+    wkt_field: WktFieldOption = None,
+    source_layer: SourceLayerOption = None,
+    decimal_separator: DecimalSeparatorOption = None,
+    date_order: Annotated[DateOrder | None, typer.Option(help="For dates such as 01/02/2024.")] = None,
+    allow_outside_extent: OutsideExtentOption = False,
+    dry_run: DryRunOption = False,
+) -> None:
+    """Import a file into a layer: every row, or none."""
+    from caposaldo.imports.service import import_objects
+
+    options = ImportOptions(
+        crs=crs,
+        x_field=x_field,
+        y_field=y_field,
+        wkt_field=wkt_field,
+        source_layer=source_layer,
+        decimal_separator=decimal_separator,
+        date_order=date_order,
+        allow_outside_extent=allow_outside_extent,
+        key_field=key_field,
+        dry_run=dry_run,
+    )
+    with report_import() as report_progress, open_session(dry_run) as session:
+        project = get_project(session, project_id)
+        result = import_objects(
+            session, project, get_layer(session, project, layer_key), path, options, report_progress
+        )
+    summary = (
+        f"Objects: {result.created_count} created, {result.updated_count} updated, {result.unchanged_count} unchanged."
+    )
+    print_result(result, summary, dry_run)
+
+
+def import_address_file(
+    project_id: ProjectArgument,
+    path: FileArgument,
+    crs: CrsOption = None,
+    x_field: XFieldOption = None,
+    y_field: YFieldOption = None,
+    wkt_field: WktFieldOption = None,
+    source_layer: SourceLayerOption = None,
+    decimal_separator: DecimalSeparatorOption = None,
+    allow_outside_extent: OutsideExtentOption = False,
+    dry_run: DryRunOption = False,
+) -> None:
+    """Replace a project's addresses with a file's columns street, number and city, and their positions."""
+    from caposaldo.imports.addresses import import_addresses
+
+    options = ImportOptions(
+        crs=crs,
+        x_field=x_field,
+        y_field=y_field,
+        wkt_field=wkt_field,
+        source_layer=source_layer,
+        decimal_separator=decimal_separator,
+        allow_outside_extent=allow_outside_extent,
+        dry_run=dry_run,
+    )
+    with report_import(), open_session(dry_run) as session:
+        result = import_addresses(session, get_project(session, project_id), path, options)
+    print_result(result, f"Addresses: {result.created_count} imported.", dry_run)

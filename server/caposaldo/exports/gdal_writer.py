@@ -1,0 +1,37 @@
+"""Writes GeoPackage and GeoJSON through GDAL."""
+
+from pathlib import Path
+
+import pyarrow as pa
+import pyogrio
+
+from caposaldo.exports.columns import build_unique_name
+from caposaldo.exports.tables import ExportTable
+from caposaldo.imports.projection import Projection
+from caposaldo.objects.geometry import GEOJSON_TYPES
+
+
+def write_layer(path: Path, table: ExportTable, projection: Projection, driver: str, **options: str) -> None:
+    geometry_arguments = {}
+    if table.geometry_type:
+        geometry_arguments = {
+            "geometry_name": table.schema.names[-1],
+            "geometry_type": GEOJSON_TYPES[table.geometry_type],
+            "crs": projection.crs.to_wkt(),
+        }
+    batches = pa.RecordBatchReader.from_batches(table.schema, table.batches)
+    pyogrio.write_arrow(batches, path, layer=table.name, driver=driver, **geometry_arguments, **options)
+
+
+def write_geopackage(path: Path, tables: list[ExportTable], projection: Projection) -> None:
+    for table in tables:
+        names = table.schema.names
+        # QGIS builds on a GDAL before 3.7 warn about version 1.4, the default.
+        write_layer(
+            path, table, projection, "GPKG", VERSION="1.3", FID=build_unique_name("fid", names), GEOMETRY_NAME=names[-1]
+        )
+
+
+def write_geojson(path: Path, table: ExportTable, projection: Projection) -> None:
+    decimal_count = "9" if projection.crs.is_geographic else "4"
+    write_layer(path, table, projection, "GeoJSON", COORDINATE_PRECISION=decimal_count, AUTODETECT_JSON_STRINGS="NO")

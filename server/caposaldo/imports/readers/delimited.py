@@ -1,0 +1,46 @@
+import csv
+import io
+from pathlib import Path
+
+from caposaldo.core.errors import InputError
+from caposaldo.exports.formula_escape import unescape_formula
+from caposaldo.imports.readers.grid import build_table, count_known_columns
+from caposaldo.imports.readers.selection import TableSelector
+from caposaldo.imports.readers.text import decode_text
+from caposaldo.imports.table import SourceTable
+
+DELIMITERS = (",", ";", "\t", "|")
+HEADER_SEARCH_LENGTH = 100_000
+# The default of 128 KiB is less than the WKT of a long track.
+csv.field_size_limit(2**31 - 1)
+
+
+def find_delimiter(text: str, selector: TableSelector) -> str:
+    """Return the delimiter that reveals the most known column names."""
+    lines = text[:HEADER_SEARCH_LENGTH].splitlines()
+
+    def get_score(delimiter: str) -> int:
+        rows = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+        cells = ([cell for cell in row if not any(other in cell for other in DELIMITERS)] for row in rows)
+        return max(count_known_columns(cells, selector), default=0)
+
+    return max(DELIMITERS, key=get_score)
+
+
+def read_csv(path: Path, selector: TableSelector) -> SourceTable:
+    text = decode_text(path.read_bytes())
+    delimiter = find_delimiter(text, selector)
+    rows: list[list[str]] = []
+    try:
+        # In strict mode an unclosed quote is an error. Otherwise it would absorb the rows after it.
+        rows.extend(csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True))
+    except csv.Error as error:
+        raise InputError(
+            f"Row {len(rows) + 1} has a misplaced quote ({error}). Close it, and double any quote inside a value."
+        ) from None
+    table = build_table(rows, selector, delimiter)
+    for column in table.columns:
+        column.cells[:] = [
+            unescape_formula(cell) if isinstance(cell, str) and cell[:1] == "'" else cell for cell in column.cells
+        ]
+    return table

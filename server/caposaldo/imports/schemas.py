@@ -1,0 +1,36 @@
+from dataclasses import dataclass, field
+from enum import StrEnum
+
+
+class DecimalSeparator(StrEnum):
+    POINT = "."
+    COMMA = ","
+
+
+class DateOrder(StrEnum):
+    DAY_FIRST = "day-first"
+    MONTH_FIRST = "month-first"
+
+
+@dataclass(frozen=True)
+class ImportOptions:
+    """Each attribute is the command line option of the same name."""
+
+    crs: str | None = None
+    x_field: str | None = None
+    y_field: str | None = None
+    wkt_field: str | None = None
+    source_layer: str | None = None
+    decimal_separator: DecimalSeparator | None = None
+    date_order: DateOrder | None = None
+    allow_outside_extent: bool = False
+    key_field: str | None = None
+    dry_run: bool = False
+
+
+@dataclass
+class ImportResult:
+    created_count: int = 0
+    updated_count: int = 0
+    unchanged_count: int = 0
+    notices: list[str] = field(default_factory=list)

@@ -1,0 +1,107 @@
+"""Imports a file into a layer: all of its rows, or none."""
+
+from collections.abc import Callable
+from pathlib import Path
+from uuid import uuid4
+
+import numpy as np
+import shapely
+from sqlmodel import Session, func, select
+
+from caposaldo.core.errors import InputError
+from caposaldo.exports.selection import build_layer_condition, count_objects
+from caposaldo.imports.errors import InvalidRowsError
+from caposaldo.imports.matching import (
+    StoredObject,
+    decode_stored_geometries,
+    get_key_field,
+    match_stored_objects,
+    normalize_value,
+)
+from caposaldo.imports.records import Records, read_records
+from caposaldo.imports.schemas import ImportOptions, ImportResult
+from caposaldo.imports.validation import add_validation_errors
+from caposaldo.objects.writing import Author, ObjectWrite, write_objects
+from caposaldo.projects.fields import Attributes
+from caposaldo.tables import Layer, Project
+
+# Read, validate, write.
+STEP_COUNT = 3
+IMPORT_AUTHOR = Author(name="Import")
+# About 5 mm, which exceeds the error of a conversion to another datum and back.
+SAME_POSITION_TOLERANCE_DEGREES = 5e-8
+
+
+def find_changed_values(stored: StoredObject | None, attributes: Attributes) -> Attributes:
+    if stored is None:
+        return {key: value for key, value in attributes.items() if value is not None}
+    return {key: value for key, value in attributes.items() if value != normalize_value(stored.attributes.get(key))}
+
+
+def plan_writes(records: Records, layer: Layer, matches: list[StoredObject | None]) -> list[ObjectWrite]:
+    """Return a write for each new or changed row, or raise InvalidRowsError."""
+    stored_geometries = decode_stored_geometries(matches)
+    keeps_geometry = shapely.is_missing(records.geometries) | shapely.equals_exact(
+        stored_geometries, records.geometries, SAME_POSITION_TOLERANCE_DEGREES
+    )
+    geometries = np.where(keeps_geometry, stored_geometries, records.geometries)
+    changes = [find_changed_values(*pair) for pair in zip(matches, records.attributes, strict=True)]
+    attribute_rows = [
+        stored.attributes | change if stored else change for stored, change in zip(matches, changes, strict=True)
+    ]
+
+    add_validation_errors(records, layer, geometries, attribute_rows)
+    if records.table.row_errors:
+        raise InvalidRowsError(records.table.row_errors)
+    if cleared_count := sum(None in change.values() for change in changes):
+        records.table.notices.append(f"Objects in which an empty cell clears a stored value: {cleared_count}.")
+
+    writes = []
+    for stored, change, attributes, geometry, is_geometry_kept in zip(
+        matches, changes, attribute_rows, geometries, keeps_geometry.tolist(), strict=True
+    ):
+        if stored is None:
+            writes.append(ObjectWrite(uuid4(), None, geometry, attributes))
+        elif change or not is_geometry_kept:
+            accuracy = stored.gps_accuracy_meters if is_geometry_kept else None
+            writes.append(ObjectWrite(stored.id, stored.version, geometry, attributes, stored.attachment_ids, accuracy))
+    return writes
+
+
+def import_objects(
+    session: Session,
+    project: Project,
+    layer: Layer,
+    path: Path,
+    options: ImportOptions,
+    report_progress: Callable[[int, int], None],
+) -> ImportResult:
+    """Create an object for each row, or with a key field update the object that has the row's key. Does not commit."""
+    if layer.archived:
+        raise InputError(f"Layer {layer.key} is archived. Add it to the project file and apply that first.")
+    fields = [field for field in layer.fields if not field.archived]
+    key = get_key_field(fields, options.key_field).key if options.key_field else None
+    report_progress(1, STEP_COUNT)
+    records = read_records(path, fields, (layer.key, layer.name), project.extent, options)
+
+    report_progress(2, STEP_COUNT)
+    matches: list[StoredObject | None] = [None] * len(records.attributes)
+    if key:
+        records.require_columns([key])
+        # Two imports at once would each miss the other's new keys, and both create them.
+        session.exec(select(func.pg_advisory_xact_lock(func.hashtext(layer.id))))
+        matches = match_stored_objects(session, layer, records, key)
+    elif stored_count := count_objects(session, build_layer_condition(layer)):
+        records.table.notices.append(
+            f"Objects already in the layer: {stored_count}. Without --key-field, every row is a new object."
+        )
+    if not any(matches):
+        records.require_positions()
+        records.require_columns([field.key for field in fields if field.required])
+
+    writes = plan_writes(records, layer, matches)
+    report_progress(3, STEP_COUNT)
+    if writes and not options.dry_run:
+        write_objects(session, layer, writes, IMPORT_AUTHOR)
+    created_count = sum(stored is None for stored in matches)
+    return ImportResult(created_count, len(writes) - created_count, len(matches) - len(writes), records.table.notices)

@@ -1,0 +1,68 @@
+from collections.abc import Callable, Coroutine
+from typing import Annotated, Any
+
+from fastapi import Depends, Path, Request, Response
+from fastapi.exceptions import RequestValidationError
+from fastapi.routing import APIRoute
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBasic, HTTPBasicCredentials, HTTPBearer
+from sqlmodel import Session
+
+from caposaldo.api_keys.service import is_api_key_valid
+from caposaldo.core.dependencies import SessionDep
+from caposaldo.core.error_responses import build_error_response
+from caposaldo.core.errors import CodedError, InputError, NotFoundError
+from caposaldo.core.schemas import IDENTIFIER_PATTERN
+from caposaldo.projects.models import Layer, Project, build_layer_id
+
+bearer_scheme = HTTPBearer(scheme_name="apiKeyAsToken", auto_error=False)
+basic_scheme = HTTPBasic(scheme_name="apiKeyAsPassword", auto_error=False)
+
+LayerKey = Annotated[str, Path(pattern=IDENTIFIER_PATTERN)]
+
+
+class OgcRoute(APIRoute):
+    """Answers as the standard and GIS clients expect: 400 for a bad parameter, and a Basic challenge with 401."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_ogc_request(request: Request) -> Response:
+            try:
+                return await handle_request(request)
+            except RequestValidationError as error:
+                cause = "; ".join(f"{detail['loc'][-1]}: {detail['msg']}" for detail in error.errors())
+                response = build_error_response(InputError(cause))
+                response.status_code = 400
+            except CodedError as error:
+                response = build_error_response(error)
+                if response.status_code == 401:
+                    response.headers["WWW-Authenticate"] = 'Basic realm="Caposaldo"'
+            return response
+
+        return handle_ogc_request
+
+
+def authorize_project(
+    project_id: str,
+    session: SessionDep,
+    bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    basic: Annotated[HTTPBasicCredentials | None, Depends(basic_scheme)],
+) -> Project:
+    key = bearer.credentials if bearer else basic.password if basic else None
+    if not key or not is_api_key_valid(session, project_id, key):
+        raise CodedError("unauthenticated", cause="send the project's API key as a Bearer token or Basic password")
+    return session.get_one(Project, project_id)
+
+
+ProjectDep = Annotated[Project, Depends(authorize_project)]
+
+
+def get_published_layer(session: Session, project: Project, key: str) -> Layer:
+    layer = session.get(Layer, build_layer_id(project.id, key))
+    if layer is None or layer.archived:
+        raise NotFoundError("collection", key)
+    return layer
+
+
+def build_root_url(request: Request, project: Project) -> str:
+    return f"{request.base_url}ogc/{project.id}"
