@@ -6,11 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { colors, spacing, withOpacity } from '../../../config/theme';
-import { useAppStore } from '../../../store/hooks';
 import type { RootScreenProps } from '../../../types/navigation';
-import { AppText, Button, IconButton } from '../../common/components';
+import { AppText, IconButton } from '../../common/components';
 import PhotoPage from '../components/PhotoPage';
-import { usePhotoUri } from '../hooks/usePhotoUri';
+import PhotoRetryButton from '../components/PhotoRetryButton';
 
 /** The current photo and its two neighbours. A decoded photo takes about 20 MB. */
 const MOUNTED_PAGE_COUNT = 3;
@@ -19,10 +18,9 @@ export default function PhotoViewerScreen({ navigation, route }: RootScreenProps
   const { objectId, attachmentIds, initialIndex, title } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isOnline = useAppStore((state) => state.isOnline);
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
-  const photo = usePhotoUri(attachmentIds[index], objectId);
+  const attachmentId = attachmentIds[index];
 
   const showPage = (pageIndex: number): void => {
     galleryRef.current?.setIndex(pageIndex);
@@ -35,10 +33,8 @@ export default function PhotoViewerScreen({ navigation, route }: RootScreenProps
       <Gallery
         ref={galleryRef}
         data={attachmentIds}
-        keyExtractor={(attachmentId) => attachmentId}
-        renderItem={(attachmentId, pageIndex) => (
-          <PhotoPage attachmentId={attachmentId} objectId={objectId} index={pageIndex} />
-        )}
+        keyExtractor={(id) => id}
+        renderItem={(id, pageIndex) => <PhotoPage attachmentId={id} objectId={objectId} index={pageIndex} />}
         initialIndex={initialIndex}
         windowSize={MOUNTED_PAGE_COUNT}
         gap={spacing.lg}
@@ -49,9 +45,7 @@ export default function PhotoViewerScreen({ navigation, route }: RootScreenProps
         <AppText variant="subtitle" role="heading" color={colors.onAccent} numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
-        {isOnline && photo.uri === null && !photo.isLoading && (
-          <Button variant="tonal" isCompact icon="refresh" label={t('common.retry')} onPress={photo.reload} />
-        )}
+        {attachmentId && <PhotoRetryButton attachmentId={attachmentId} objectId={objectId} />}
       </View>
       {attachmentIds.length > 1 && (
         <View style={[styles.bar, styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>

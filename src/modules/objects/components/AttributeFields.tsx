@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import type { FieldDef } from '../../../types';
+import type { FieldDef } from '../../../types/domain';
 import type { FieldScroller } from '../hooks/useFieldScroller';
 import type { ObjectFormValues } from '../types/objectForm';
 import { getActiveFields } from '../utils/attributeValidation';
@@ -22,7 +22,7 @@ export default function AttributeFields({ fields, form, scroller, isNewObject }:
   const [autoFocusKey] = useState(() => {
     const { inputs } = form.getValues();
     const missingFields = activeFields.filter((field) => field.required && inputs[getInputKey(field)] === null);
-    return isNewObject && missingFields.length === 1 ? missingFields[0].key : null;
+    return isNewObject && missingFields.length === 1 ? missingFields[0]?.key : null;
   });
 
   return activeFields.map((field, index) => (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../../config/theme';
-import type { FeatureObject, Layer } from '../../../types';
+import type { FeatureObject, Layer } from '../../../types/domain';
 import { AppText } from '../../common/components';
 import { useFormat } from '../../common/hooks/useFormat';
 import { getActiveFields } from '../utils/attributeValidation';

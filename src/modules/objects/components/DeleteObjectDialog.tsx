@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../../store/hooks';
-import type { FeatureObject, Layer } from '../../../types';
+import type { FeatureObject, Layer } from '../../../types/domain';
 import { ConfirmDialog } from '../../common/components';
 import { useErrorMessage } from '../../common/hooks/useErrorMessage';
 import { useFormat } from '../../common/hooks/useFormat';

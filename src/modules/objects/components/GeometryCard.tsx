@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../../config/theme';
-import type { Layer } from '../../../types';
+import type { Layer } from '../../../types/domain';
 import { AppText, Button, Card } from '../../common/components';
 import { useFormat } from '../../common/hooks/useFormat';
 import type { PlacedGeometry } from '../types/objectForm';

@@ -1,5 +1,5 @@
 import { layerColors } from '../../../config/theme';
-import type { Layer } from '../../../types';
+import type { Layer } from '../../../types/domain';
 import { IconAvatar } from '../../common/components';
 import { GEOMETRY_ICONS } from '../../common/geometryIcons';
 

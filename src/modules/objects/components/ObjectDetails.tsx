@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../../config/theme';
 import { useAccount, useAccountQuery } from '../../../store/hooks';
-import type { FeatureObject, Layer } from '../../../types';
+import type { FeatureObject, Layer } from '../../../types/domain';
 import PhotoGrid from '../../attachments/components/PhotoGrid';
 import { AppText, Banner, Button, FieldLabel } from '../../common/components';
 import { useFormat } from '../../common/hooks/useFormat';

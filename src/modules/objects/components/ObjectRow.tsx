@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Attributes, Layer } from '../../../types';
+import type { Attributes, Layer } from '../../../types/domain';
 import { ListRow } from '../../common/components';
 import { useFormat } from '../../common/hooks/useFormat';
 import { getObjectTitle } from '../utils/getObjectTitle';

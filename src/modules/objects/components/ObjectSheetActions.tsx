@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../config/theme';
 import { useIsReadOnly } from '../../../store/hooks';
-import type { FeatureObject, Layer } from '../../../types';
+import type { FeatureObject, Layer } from '../../../types/domain';
 import { Button } from '../../common/components';
 import DeleteObjectDialog from './DeleteObjectDialog';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../../config/theme';
-import type { FeatureObject, Layer } from '../../../types';
+import type { FeatureObject, Layer } from '../../../types/domain';
 import { AppText, SyncStateBadge } from '../../common/components';
 import { useFormat } from '../../common/hooks/useFormat';
 import { formatGeometryMeasure } from '../utils/describeGeometry';

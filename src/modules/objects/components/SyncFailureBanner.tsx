@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing, tones } from '../../../config/theme';
-import type { SyncFailure } from '../../../types';
+import type { SyncFailure } from '../../../types/domain';
 import { AppText, Banner, Icon, Touchable } from '../../common/components';
 import { useErrorMessage } from '../../common/hooks/useErrorMessage';
 

@@ -1,5 +1,5 @@
 import { useAccountQuery } from '../../../store/hooks';
-import type { Layer } from '../../../types';
+import type { Layer } from '../../../types/domain';
 
 /** Returns the stored layer, or undefined while it or `layerId` loads. */
 export function useLayer(layerId: string | undefined): Layer | undefined {

@@ -1,5 +1,5 @@
 import type { AccountServices } from '../../../services/createAccountServices';
-import type { Attributes, Language, Layer } from '../../../types';
+import type { Attributes, Language, Layer } from '../../../types/domain';
 import type {
   ObjectFormSession,
   ObjectFormSnapshot,

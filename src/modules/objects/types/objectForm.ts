@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form';
 
-import type { FeatureObject, Layer, ObjectContent } from '../../../types';
+import type { FeatureObject, Layer, ObjectContent } from '../../../types/domain';
 
 export type PlacedGeometry = Pick<ObjectContent, 'geometry' | 'gpsAccuracyMeters'>;
 

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import type { Attributes, AttributeValue, FieldDef } from '../../../types';
+import type { Attributes, AttributeValue, FieldDef } from '../../../types/domain';
 import { getActiveFields, getAttributeValue, getValueError } from './attributeValidation';
 
 /** Returns the device's calendar date as `YYYY-MM-DD`. */

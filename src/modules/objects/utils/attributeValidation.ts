@@ -1,5 +1,5 @@
 import { DEFAULT_MAX_TEXT_LENGTH } from '../../../config/limits';
-import type { Attributes, AttributeValue, FieldDef } from '../../../types';
+import type { Attributes, AttributeValue, FieldDef } from '../../../types/domain';
 
 const DATE_PATTERN = /^(?!0000)\d{4}-\d{2}-\d{2}$/;
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
@@ -57,7 +57,7 @@ export function getActiveFields(fields: FieldDef[]): FieldDef[] {
 
 /** Returns null for a missing `key`, also when `Object.prototype` has it, as it has `constructor`. */
 export function getAttributeValue(attributes: Attributes, key: string): AttributeValue {
-  return Object.hasOwn(attributes, key) ? attributes[key] : null;
+  return Object.hasOwn(attributes, key) ? (attributes[key] ?? null) : null;
 }
 
 export function getMaxLength(field: FieldDef): number {

@@ -1,4 +1,4 @@
-import type { FieldDef, Language } from '../../../types';
+import type { FieldDef, Language } from '../../../types/domain';
 import { splitSearchTerms } from '../../../utils/searchTerms';
 import { getOptionLabel } from './formatAttributeValue';
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Geometry } from '../../../types';
+import type { Geometry } from '../../../types/domain';
 import type { Formatter } from '../../../utils/Formatter';
 import { computeArea, computeLength } from '../../../utils/geodesy';
 import type { PlacedGeometry } from '../types/objectForm';

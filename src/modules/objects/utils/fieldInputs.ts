@@ -1,4 +1,4 @@
-import type { Attributes, AttributeValue, FieldDef, Language } from '../../../types';
+import type { Attributes, AttributeValue, FieldDef, Language } from '../../../types/domain';
 import type { FieldInput, FieldInputs } from '../types/objectForm';
 import { getActiveFields, getAttributeValue, getValueError, type AttributeErrorCode } from './attributeValidation';
 import { formatNumberInput, parseDecimal, parseInteger, type NumberInputErrorCode } from './numberInput';

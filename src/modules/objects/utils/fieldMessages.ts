@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { FieldDef } from '../../../types';
+import type { FieldDef } from '../../../types/domain';
 import type { Formatter } from '../../../utils/Formatter';
 import type { FieldInput } from '../types/objectForm';
 import { countCharacters, getMaxLength } from './attributeValidation';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { AttributeValue, FieldDef, Language } from '../../../types';
+import type { AttributeValue, FieldDef, Language } from '../../../types/domain';
 import type { Formatter } from '../../../utils/Formatter';
 
 /** Writes `value` for a reader, or returns null if there is none. */

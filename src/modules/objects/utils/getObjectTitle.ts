@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Attributes, Layer } from '../../../types';
+import type { Attributes, Layer } from '../../../types/domain';
 import type { Formatter } from '../../../utils/Formatter';
 import { getActiveFields } from './attributeValidation';
 import { formatAttributeValue } from './formatAttributeValue';

@@ -1,4 +1,4 @@
-import type { Language } from '../../../types';
+import type { Language } from '../../../types/domain';
 
 // The signed exponent is there because `String` writes very small and very large numbers with one.
 const DECIMAL_PATTERN = /^[-+]?(\d+[.,]?\d*|[.,]\d+)(e[-+]\d+)?$/;

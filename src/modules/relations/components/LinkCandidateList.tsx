@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { colors, radius, spacing } from '../../../config/theme';
-import type { FeatureObject, Layer } from '../../../types';
+import type { FeatureObject, Layer } from '../../../types/domain';
 import { Badge, Icon, Touchable } from '../../common/components';
 import { useFormat } from '../../common/hooks/useFormat';
 import ObjectRow from '../../objects/components/ObjectRow';

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 
 import type { AccountServices } from '../../../services/createAccountServices';
 import { useAccountQuery } from '../../../store/hooks';
-import type { LinkedObject } from '../../../types';
+import type { LinkedObject } from '../../../types/domain';
 import type { ObjectFormControl } from '../../objects/types/objectForm';
 
 /** `relationIds` is empty for a link that is not saved yet. */

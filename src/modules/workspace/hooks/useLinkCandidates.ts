@@ -2,7 +2,7 @@ import type { Position } from 'geojson';
 import { useMemo } from 'react';
 
 import { useAccountQuery } from '../../../store/hooks';
-import type { Layer } from '../../../types';
+import type { Layer } from '../../../types/domain';
 import { computeDistance } from '../../../utils/geodesy';
 import type { ObjectFilter, ObjectSummary } from '../../map/types';
 import { findNearestPosition } from '../../map/utils/geometryDistance';

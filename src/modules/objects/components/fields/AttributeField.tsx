@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '../../../../config/theme';
-import type { FieldDef } from '../../../../types';
+import type { FieldDef } from '../../../../types/domain';
 import { AppText, FieldLabel, Icon } from '../../../common/components';
 import { useFormat } from '../../../common/hooks/useFormat';
 import type { FieldScroller } from '../../hooks/useFieldScroller';

@@ -4,7 +4,7 @@ import { TextInput } from 'react-native-paper';
 
 import { DEFAULT_MAX_TEXT_LENGTH } from '../../../../config/limits';
 import { colors, INPUT_HEIGHT, radius } from '../../../../config/theme';
-import type { FieldDef } from '../../../../types';
+import type { FieldDef } from '../../../../types/domain';
 import { getMaxLength } from '../../utils/attributeValidation';
 import type { FieldControlProps } from './types';
 

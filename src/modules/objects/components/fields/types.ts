@@ -1,4 +1,4 @@
-import type { FieldDef } from '../../../../types';
+import type { FieldDef } from '../../../../types/domain';
 import type { FieldInput } from '../../types/objectForm';
 
 export interface FieldControlProps {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsReadOnly } from '../../../../store/hooks';
-import type { FeatureObject, Layer } from '../../../../types';
+import type { FeatureObject, Layer } from '../../../../types/domain';
 import { Button } from '../../../common/components';
 import DeleteObjectDialog from '../../../objects/components/DeleteObjectDialog';
 

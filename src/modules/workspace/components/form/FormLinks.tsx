@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Geometry, Layer } from '../../../../types';
+import type { Geometry, Layer } from '../../../../types/domain';
 import type { ObjectFormControl, ObjectFormResults } from '../../../objects/types/objectForm';
 import LinkSection from '../../../relations/components/LinkSection';
 import { useFormLinks } from '../../../relations/hooks/useFormLinks';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, shadows, spacing } from '../../../../config/theme';
-import type { Geometry, Layer } from '../../../../types';
+import type { Geometry, Layer } from '../../../../types/domain';
 import { computeBounds, getOutline } from '../../../../utils/bounds';
 import { AppText, Banner, Button, Screen } from '../../../common/components';
 import { useFormat } from '../../../common/hooks/useFormat';
@@ -41,7 +41,7 @@ export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds,
   const handleObjectsPress = (objects: ObjectSummary[]): void => {
     const hits = toCandidates(objects);
     setTappedCandidates(hits);
-    setSelected(hits.length === 1 ? hits[0] : null);
+    setSelected(hits.length > 1 ? null : (hits[0] ?? null));
   };
 
   const handleSelect = (candidate: LinkCandidate): void => {
@@ -86,6 +86,7 @@ export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds,
         <View style={styles.mapControls}>
           <MapControls
             projectId={layer.projectId}
+            filter={filter}
             viewport={viewport}
             onLocate={(position) => camera.current?.centerOn(position)}
           />
