@@ -4,6 +4,7 @@ import type { Geometry } from '../../types/domain';
 export type Address = ApiSchemas['AddressResult'];
 export type AttachmentUploadResult = ApiSchemas['AttachmentResponse'];
 export type Basemap = ApiSchemas['BasemapResponse'];
+export type BasemapZoomLevel = ApiSchemas['ZoomLevelSummary'];
 export type DeviceReport = ApiSchemas['DeviceReportRequest'];
 export type ErrorBody = ApiSchemas['ErrorBody'] & Partial<ApiSchemas['ConflictBody']>;
 export type ObjectPage = ApiSchemas['ObjectPage'];

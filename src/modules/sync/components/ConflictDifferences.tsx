@@ -24,11 +24,11 @@ export default function ConflictDifferences({ details, title, selection, onChang
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { fields, geometryChangedBy, photos, equalFieldCount, mine, server } = details;
+  const { objectId, fields, geometryChangedBy, photos, equalFieldCount, mine, server } = details;
   const attachmentIds = photos.map((photo) => photo.attachmentId);
 
   function describeValue(field: FieldDef, value: AttributeValue): string {
-    return formatAttributeValue(field, value, format.language, t) ?? t('conflicts.noValue');
+    return formatAttributeValue(field, value, format, t) ?? t('conflicts.noValue');
   }
 
   function describeGeometry(side: ConflictSide): string {
@@ -64,10 +64,13 @@ export default function ConflictDifferences({ details, title, selection, onChang
       )}
       {photos.length > 0 && (
         <ConflictPhotosCard
+          objectId={objectId}
           photos={photos}
           selectedIds={selection?.attachmentIds ?? null}
           onChange={(selectedIds) => onChange({ attachmentIds: selectedIds })}
-          onOpenPhoto={(initialIndex) => navigation.navigate('PhotoViewer', { attachmentIds, initialIndex, title })}
+          onOpenPhoto={(initialIndex) =>
+            navigation.navigate('PhotoViewer', { objectId, attachmentIds, initialIndex, title })
+          }
         />
       )}
       {equalFieldCount > 0 && (

@@ -8,6 +8,7 @@ import PhotoThumbnail from '../../attachments/components/PhotoThumbnail';
 import { AppText, Banner, Card, Chip } from '../../common/components';
 
 interface ConflictPhotosCardProps {
+  objectId: string;
   photos: ConflictComparison['photos'];
   /** Null only shows the photos, for a conflict that is settled as a whole. */
   selectedIds: string[] | null;
@@ -15,7 +16,13 @@ interface ConflictPhotosCardProps {
   onOpenPhoto: (index: number) => void;
 }
 
-export default function ConflictPhotosCard({ photos, selectedIds, onChange, onOpenPhoto }: ConflictPhotosCardProps) {
+export default function ConflictPhotosCard({
+  objectId,
+  photos,
+  selectedIds,
+  onChange,
+  onOpenPhoto,
+}: ConflictPhotosCardProps) {
   const { t } = useTranslation();
   const excessCount = (selectedIds?.length ?? 0) - MAX_PHOTOS_PER_OBJECT;
 
@@ -48,7 +55,12 @@ export default function ConflictPhotosCard({ photos, selectedIds, onChange, onOp
       <View style={styles.grid}>
         {photos.map((photo, index) => (
           <View key={photo.attachmentId} style={styles.photo}>
-            <PhotoThumbnail attachmentId={photo.attachmentId} index={index} onPress={() => onOpenPhoto(index)} />
+            <PhotoThumbnail
+              objectId={objectId}
+              attachmentId={photo.attachmentId}
+              index={index}
+              onPress={() => onOpenPhoto(index)}
+            />
             {renderChoice(photo)}
           </View>
         ))}

@@ -32,7 +32,7 @@ export default function ConflictResolver({ details, onClose }: ConflictResolverP
   const isReadOnly = useIsReadOnly();
   const [selection, setSelection] = useState(details.preselection);
   const { kind, layer, mine, server, projectId } = details;
-  const title = getObjectTitle(layer, mine.attributes, format.language, t);
+  const title = getObjectTitle(layer, mine.attributes, format, t);
   const isMergeable = kind === 'bothEdited';
   const excessPhotoCount = selection.attachmentIds.length - MAX_PHOTOS_PER_OBJECT;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../../config/theme';
-import type { ObjectSummary, PendingItem } from '../../../types/domain';
+import type { NamedObject, PendingItem } from '../../../types/domain';
 import { AppText, Badge, Button, Card, ListRow, SyncStateBadge, type IconName } from '../../common/components';
 import { useErrorMessage } from '../../common/hooks/useErrorMessage';
 import { useFormat } from '../../common/hooks/useFormat';
@@ -32,16 +32,16 @@ export default function PendingItemCard({ item, hasDiscardAction = false }: Pend
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const [areDetailsVisible, setAreDetailsVisible] = useState(false);
-  const { kind, object, linkedObject, failure, conflict, projectId } = item;
+  const { kind, object, linkedObject, failure, conflict } = item;
 
-  function getTitle(summary: ObjectSummary | null): string {
-    return summary ? getObjectTitle(summary.layer, summary.attributes, format.language, t) : t('sync.deletedObject');
+  function getTitle(summary: NamedObject | null): string {
+    return summary ? getObjectTitle(summary.layer, summary.attributes, format, t) : t('sync.deletedObject');
   }
 
   function getOpenHandler(): (() => void) | undefined {
     if (conflict) return () => navigation.navigate('Conflict', { objectId: item.id });
     if (!object || kind === 'delete') return undefined;
-    return () => navigation.navigate('ObjectForm', { mode: 'edit', projectId, objectId: object.localId });
+    return () => navigation.navigate('ObjectForm', { mode: 'edit', objectId: object.localId });
   }
 
   function getReason(): string | null {

@@ -57,13 +57,13 @@ export default function TeamMemberRow({ member }: TeamMemberRowProps) {
 /** Returns the titles of those objects that this device holds. */
 function useObjectTitles(objectIds: string[]): string[] {
   const { t } = useTranslation();
-  const { language } = useFormat();
-  const { data } = useAccountQuery(['objectTitles', objectIds, language], async ({ objects, layers }) => {
+  const format = useFormat();
+  const { data } = useAccountQuery(['objectTitles', objectIds, format.language], async ({ objects, layers }) => {
     const titles: string[] = [];
     for (const objectId of objectIds) {
       const object = await objects.get(objectId);
       const layer = object && (await layers.get(object.layerId));
-      if (object && layer) titles.push(getObjectTitle(layer, object.attributes, language, t));
+      if (object && layer) titles.push(getObjectTitle(layer, object.attributes, format, t));
     }
     return titles;
   });

@@ -68,7 +68,7 @@ export default function TeamScreen({ navigation }: RootScreenProps<'Team'>) {
           <Card>
             <ListRow
               title={project.name}
-              subtitle={t('team.updatedAt', { time: format.formatDateTime(status.fetchedAt) })}
+              subtitle={t('team.updatedAt', { time: format.formatDateTime(status.generatedAt) })}
             />
             {status.members.map((member) => (
               <Fragment key={member.userId}>

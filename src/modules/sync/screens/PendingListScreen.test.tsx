@@ -1,0 +1,28 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildObjectInput } from '../../../../tests/support/apiBuilders';
+import { createTestApp } from '../../../../tests/support/renderScreen';
+
+async function openDiscardDialog() {
+  const app = await createTestApp();
+  await app.services.objects.save(buildObjectInput());
+  await app.renderRoute('PendingList');
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard my change' }));
+  return app;
+}
+
+test('discards a change after confirmation', async () => {
+  await openDiscardDialog();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+
+  expect(await screen.findByText('No changes waiting')).toBeOnTheScreen();
+});
+
+test('keeps a change when the confirmation is declined', async () => {
+  const app = await openDiscardDialog();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Keep it' }));
+
+  expect(await app.services.pendingChanges.getCounts()).toMatchObject({ creations: 1 });
+});
