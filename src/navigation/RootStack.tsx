@@ -9,6 +9,7 @@ import SyncCenterScreen from '../modules/sync/screens/SyncCenterScreen';
 import TeamScreen from '../modules/sync/screens/TeamScreen';
 import LinkPickerScreen from '../modules/workspace/screens/LinkPickerScreen';
 import ObjectFormScreen from '../modules/workspace/screens/ObjectFormScreen';
+import WorkspaceScreen from '../modules/workspace/screens/WorkspaceScreen';
 import type { RootStackParamList } from '../types/navigation';
 import MainTabs from './MainTabs';
 
@@ -20,6 +21,7 @@ export default function RootStack() {
     <Stack.Navigator detachInactiveScreens={false} screenOptions={{ headerShown: false, cardStyle: styles.card }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Download" component={DownloadScreen} />
+      <Stack.Screen name="Workspace" component={WorkspaceScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="ObjectForm" component={ObjectFormScreen} />
       <Stack.Screen name="LinkPicker" component={LinkPickerScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen

@@ -1,4 +1,5 @@
 import { AttachmentService } from '../modules/attachments/services/AttachmentService';
+import { MapQueryService } from '../modules/map/services/MapQueryService';
 import { LayerService } from '../modules/objects/services/LayerService';
 import { ObjectRepository } from '../modules/objects/services/ObjectRepository';
 import { ObjectService } from '../modules/objects/services/ObjectService';
@@ -55,6 +56,7 @@ export async function createAccountServices(options: AccountServicesOptions) {
     directory,
     keyValues,
     layers: new LayerService(context),
+    mapQueries: new MapQueryService(database),
     objects: new ObjectService(context, repository),
     pendingChanges: new PendingChangeService(context, repository),
     projectData,

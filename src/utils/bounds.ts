@@ -23,6 +23,10 @@ export function getBoundsCenter(bounds: Bounds): Position {
   return [(bounds[0] + bounds[2]) / 2, (bounds[1] + bounds[3]) / 2];
 }
 
+export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
+  return first[0] <= second[2] && first[2] >= second[0] && first[1] <= second[3] && first[3] >= second[1];
+}
+
 /** Grows `bounds` on every side by `ratio` times its width or height. */
 export function expandBounds([west, south, east, north]: Bounds, ratio: number): Bounds {
   const longitudeMargin = (east - west) * ratio;

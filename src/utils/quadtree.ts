@@ -67,14 +67,6 @@ export function getCellCode({ x, y }: WorldPoint, level: number): number {
   return encodeCell(getCellIndex(x, level), getCellIndex(y, level));
 }
 
-/** Returns the extent of the cell of `level` that contains `point`. */
-export function getCellBox({ x, y }: WorldPoint, level: number): WorldBox {
-  const size = 2 ** -level;
-  const minX = getCellIndex(x, level) * size;
-  const minY = getCellIndex(y, level) * size;
-  return { minX, minY, maxX: minX + size, maxY: minY + size };
-}
-
 /** Returns the deepest level whose cells are at least as large as `box`. */
 export function getFittingLevel(box: WorldBox): number {
   const size = Math.max(box.maxX - box.minX, box.maxY - box.minY);

@@ -1,1 +1,30 @@
-export default {};
+export default {
+  address: {
+    title: 'Search address',
+    field: 'Street and number',
+    idleTitle: 'Find an address',
+    idleMessage: 'Type a street, and a house number if you know it.',
+    noneTitle: 'No address found',
+    noneMessage: 'Check the spelling, or try the street name alone.',
+    offlineTitle: 'You are offline',
+    remove: 'Remove the address from the map',
+  },
+  objects: {
+    open: 'Object list',
+    title: 'Objects',
+    field: 'Code, name or note',
+    nearestToPosition: 'Nearest to you first',
+    nearestToCenter: 'Nearest to the map centre first',
+    emptyTitle: 'No objects yet',
+    emptyMessage: 'Tap Add on the map to record the first one.',
+    noneTitle: 'No matching object',
+    noneMessage: 'Try fewer words, or other filters.',
+  },
+  filters: {
+    layer: 'Layer',
+    syncState: 'Sync state',
+    all: 'All',
+    clear: 'Clear filters',
+    states: { pending: 'Pending', conflict: 'Conflict', error: 'Error', synced: 'Synced' },
+  },
+};

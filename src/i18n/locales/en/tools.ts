@@ -1,1 +1,21 @@
-export default {};
+export default {
+  title: 'Tools',
+  measure: 'Measure',
+  measureHint: 'A length or an area, without saving it',
+  guidance: {
+    stop: 'Stop guiding',
+    waiting: 'Waiting for GPS…',
+    arrived: 'You have arrived',
+    open: 'Open',
+    directions: {
+      north: 'north',
+      northEast: 'north-east',
+      east: 'east',
+      southEast: 'south-east',
+      south: 'south',
+      southWest: 'south-west',
+      west: 'west',
+      northWest: 'north-west',
+    },
+  },
+};

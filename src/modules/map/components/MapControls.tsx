@@ -1,0 +1,54 @@
+import type { Position } from 'geojson';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../config/theme';
+import { useMapScene } from '../hooks/useMapScene';
+import { useTilePackage } from '../hooks/useTilePackage';
+import type { ObjectFilter, Viewport } from '../types';
+import GpsChip from './GpsChip';
+import LocateButton from './LocateButton';
+import MapAttribution from './MapAttribution';
+import MapNotice from './MapNotice';
+import ScaleBar from './ScaleBar';
+
+interface MapControlsProps {
+  projectId: string;
+  /** The filter and last settled viewport of the `ProjectMap` below. */
+  filter: ObjectFilter;
+  viewport: Viewport | null;
+  onLocate: (position: Position) => void;
+}
+
+/** The controls along the bottom edge of a `ProjectMap`. */
+export default function MapControls({ projectId, filter, viewport, onLocate }: MapControlsProps) {
+  const { t } = useTranslation();
+  const tiles = useTilePackage(projectId);
+  const { hasOmittedShapes } = useMapScene(filter, viewport);
+
+  return (
+    <View style={styles.controls}>
+      {hasOmittedShapes && <MapNotice icon="zoom-in" message={t('map.omittedShapes')} />}
+      <View style={styles.row}>
+        <View style={styles.status}>
+          {viewport && <ScaleBar metersPerPoint={viewport.metersPerPoint} />}
+          <GpsChip />
+        </View>
+        <LocateButton onLocate={onLocate} />
+      </View>
+      {tiles && <MapAttribution text={tiles.attribution} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.xs, padding: spacing.xs, pointerEvents: 'box-none' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  status: { alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'box-none' },
+});

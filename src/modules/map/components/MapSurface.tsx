@@ -1,0 +1,98 @@
+import type { Position } from 'geojson';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import type { MapPressEvent, Region } from 'react-native-maps';
+
+import { usePlatform } from '../../../store/hooks';
+import type { Bounds } from '../../../utils/bounds';
+import { useMapCamera } from '../hooks/useMapCamera';
+import type { MapCamera, MapSize, Viewport } from '../types';
+import { toPosition } from '../utils/coordinates';
+import { isDuplicateTap, type MapTap } from '../utils/duplicateTaps';
+import { convertBoundsToRegion, convertRegionToViewport } from '../utils/viewport';
+
+export interface MapSurfaceProps {
+  size: MapSize;
+  maxZoom: number;
+  initialBounds: Bounds;
+  isInteractive?: boolean;
+  /** Called once per tap, on the map or on a marker. */
+  onPress?: (position: Position, viewport: Viewport) => void;
+  /** Called on every frame of a camera move. */
+  onViewportChange?: (viewport: Viewport) => void;
+  /** Called at mount and after each camera move. */
+  onViewportSettle?: (viewport: Viewport) => void;
+  ref?: Ref<MapCamera>;
+  children?: ReactNode;
+}
+
+/** The native map without its own base map, north up, with its events reduced to taps and viewports. */
+export default function MapSurface({
+  size,
+  maxZoom,
+  initialBounds,
+  isInteractive = true,
+  onPress,
+  onViewportChange,
+  onViewportSettle,
+  ref,
+  children,
+}: MapSurfaceProps) {
+  const { MapView } = usePlatform().map;
+  const [initialRegion] = useState(() => convertBoundsToRegion(initialBounds));
+  const regionRef = useRef(initialRegion);
+  const viewportRef = useRef(convertRegionToViewport(initialRegion, size, maxZoom));
+  const previousTapRef = useRef<MapTap | null>(null);
+  const mapRef = useMapCamera(ref, viewportRef, maxZoom);
+
+  const handleRegionChange = (region: Region) => {
+    regionRef.current = region;
+    viewportRef.current = convertRegionToViewport(region, size, maxZoom);
+    onViewportChange?.(viewportRef.current);
+  };
+
+  const handleRegionChangeComplete = (region: Region) => {
+    handleRegionChange(region);
+    onViewportSettle?.(viewportRef.current);
+  };
+
+  // The native map does not reliably report its first region.
+  const reportViewport = useEffectEvent(() => handleRegionChangeComplete(regionRef.current));
+  useEffect(() => reportViewport(), [size.width, size.height]);
+
+  const handleTap = (source: MapTap['source'], position: Position) => {
+    const tap = { source, position, timeMs: Date.now() };
+    if (isDuplicateTap(tap, previousTapRef.current, viewportRef.current)) return;
+    previousTapRef.current = tap;
+    onPress?.(position, viewportRef.current);
+  };
+
+  const handleMapPress = ({ nativeEvent }: MapPressEvent) => {
+    // Presses of markers and polygons bubble up to the map with other actions. The library's type omits 'press'.
+    if ((nativeEvent.action as string) === 'press') handleTap('map', toPosition(nativeEvent.coordinate));
+  };
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      mapType="none"
+      userInterfaceStyle="light"
+      maxZoomLevel={maxZoom}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      showsCompass={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChange={handleRegionChange}
+      onRegionChangeComplete={handleRegionChangeComplete}
+      onPress={handleMapPress}
+      onMarkerPress={({ nativeEvent }) => handleTap('marker', toPosition(nativeEvent.coordinate))}
+    >
+      {children}
+    </MapView>
+  );
+}

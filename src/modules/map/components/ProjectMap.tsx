@@ -1,0 +1,95 @@
+import type { Position } from 'geojson';
+import { useImperativeHandle, useRef, useState } from 'react';
+
+import { useAccount } from '../../../store/hooks';
+import { useErrorMessage } from '../../common/hooks/useErrorMessage';
+import { showToast } from '../../common/toasts';
+import { useGpsWatch } from '../hooks/useGpsWatch';
+import { useMapScene } from '../hooks/useMapScene';
+import { useTilePackage } from '../hooks/useTilePackage';
+import type { MapCamera, ObjectFilter, ObjectSummary, Viewport } from '../types';
+import { computeScreenDistance, getMaxCameraZoom } from '../utils/viewport';
+import ObjectLayer from './ObjectLayer';
+import OfflineMap, { type OfflineMapProps } from './OfflineMap';
+import PositionLayer from './PositionLayer';
+
+/** How far from an object a tap may land, in density-independent pixels. */
+const TAP_TOLERANCE = 22;
+const CLUSTER_ZOOM_STEP = 2;
+/** A map reports its maximum zoom slightly below the limit. */
+const ZOOM_TOLERANCE = 0.3;
+
+interface ProjectMapProps extends Omit<OfflineMapProps, 'tiles'> {
+  projectId: string;
+  filter: ObjectFilter;
+  hiddenObjectId?: string;
+  isDimmed?: boolean;
+  /** Receives the objects under a tap, possibly none. A tap on a cluster zooms in instead, while it can. */
+  onObjectsPress?: (objects: ObjectSummary[], position: Position) => void;
+}
+
+/** The project's downloaded map with its objects and the user's position. */
+export default function ProjectMap({
+  projectId,
+  filter,
+  hiddenObjectId,
+  isDimmed,
+  onObjectsPress,
+  onPress,
+  onViewportSettle,
+  ref,
+  children,
+  ...mapProps
+}: ProjectMapProps) {
+  const { mapQueries } = useAccount().services;
+  const getErrorMessage = useErrorMessage();
+  const tiles = useTilePackage(projectId);
+  const [settledViewport, setSettledViewport] = useState<Viewport | null>(null);
+  const scene = useMapScene(filter, settledViewport);
+  const cameraRef = useRef<MapCamera>(null);
+  useGpsWatch();
+
+  // The map mounts after its tiles are known, so the camera is looked up at each call.
+  useImperativeHandle(ref, () => ({
+    centerOn: (...args) => cameraRef.current?.centerOn(...args),
+    revealPosition: (...args) => cameraRef.current?.revealPosition(...args),
+    showBounds: (...args) => cameraRef.current?.showBounds(...args),
+  }));
+
+  const handleViewportSettle = (viewport: Viewport) => {
+    setSettledViewport(viewport);
+    onViewportSettle?.(viewport);
+  };
+
+  const handlePress = (position: Position, viewport: Viewport) => {
+    onPress?.(position, viewport);
+    if (!onObjectsPress) return;
+
+    const cluster = scene.clusters.find(
+      (item) => computeScreenDistance(item.position, position, viewport) <= TAP_TOLERANCE,
+    );
+    if (cluster && viewport.zoom < getMaxCameraZoom(tiles?.zoomMax) - ZOOM_TOLERANCE) {
+      cameraRef.current?.centerOn(cluster.position, viewport.zoom + CLUSTER_ZOOM_STEP);
+      return;
+    }
+    mapQueries.findObjectsNear(filter, position, TAP_TOLERANCE * viewport.metersPerPoint).then(
+      (objects) => onObjectsPress(objects, position),
+      (error: unknown) => showToast('error', getErrorMessage(error)),
+    );
+  };
+
+  if (tiles === undefined) return null;
+  return (
+    <OfflineMap
+      {...mapProps}
+      ref={cameraRef}
+      tiles={tiles}
+      onPress={handlePress}
+      onViewportSettle={handleViewportSettle}
+    >
+      <ObjectLayer scene={scene} hiddenObjectId={hiddenObjectId} isDimmed={isDimmed} />
+      <PositionLayer />
+      {children}
+    </OfflineMap>
+  );
+}

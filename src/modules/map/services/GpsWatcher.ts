@@ -1,0 +1,79 @@
+import type { GpsFix, LocationAvailability, LocationSource, Unsubscribe } from '../../../platform/types';
+import type { ReceivedGpsFix } from '../../../utils/gpsFixValidation';
+
+const CHECK_INTERVAL_MS = 2000;
+/** After this long without a fix the position is unknown again. */
+const FIX_EXPIRY_MS = 10_000;
+
+interface GpsListener {
+  onFix(fix: ReceivedGpsFix | null): void;
+  onAvailability(availability: LocationAvailability): void;
+}
+
+/**
+ * One position watch that recovers by itself. The system reports neither that location was turned on nor, on Android,
+ * that it was turned off, so the watcher checks the availability whenever fixes stop arriving.
+ */
+export class GpsWatcher {
+  private unsubscribe: Unsubscribe | null = null;
+  private checkTimer: ReturnType<typeof setTimeout> | undefined;
+  private lastFixAtMs = 0;
+  private isStopped = false;
+
+  constructor(
+    private readonly location: LocationSource,
+    private readonly listener: GpsListener,
+  ) {}
+
+  /** Starts watching. A stopped watcher cannot start again. */
+  start(): void {
+    void this.checkWatch();
+  }
+
+  /** Ends the watch and clears the fix. */
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.checkTimer);
+    this.endWatch();
+  }
+
+  private async checkWatch(): Promise<void> {
+    const fixAgeMs = Date.now() - this.lastFixAtMs;
+    if (fixAgeMs > FIX_EXPIRY_MS) this.listener.onFix(null);
+    const availability = fixAgeMs < CHECK_INTERVAL_MS ? null : await this.updateWatch().catch(() => null);
+    // The permission changes only in the system settings, and returning from there starts a new watcher.
+    if (this.isStopped || availability === 'denied') return;
+    this.checkTimer = setTimeout(() => void this.checkWatch(), CHECK_INTERVAL_MS);
+  }
+
+  private async updateWatch(): Promise<LocationAvailability> {
+    const availability = await this.location.requestAvailability();
+    if (this.isStopped) return availability;
+    this.listener.onAvailability(availability);
+    if (availability === 'off' || availability === 'denied') this.endWatch();
+    else if (!this.unsubscribe) await this.beginWatch();
+    return availability;
+  }
+
+  private async beginWatch(): Promise<void> {
+    const unsubscribe = await this.location.watchPosition(
+      (fix) => this.handleFix(fix),
+      () => this.endWatch(),
+    );
+    if (this.isStopped) unsubscribe();
+    else this.unsubscribe = unsubscribe;
+  }
+
+  private handleFix(fix: GpsFix): void {
+    if (this.isStopped) return;
+    this.lastFixAtMs = Date.now();
+    this.listener.onFix({ ...fix, receivedAtMs: this.lastFixAtMs });
+  }
+
+  private endWatch(): void {
+    this.unsubscribe?.();
+    this.unsubscribe = null;
+    this.lastFixAtMs = 0;
+    this.listener.onFix(null);
+  }
+}

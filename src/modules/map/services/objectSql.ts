@@ -1,0 +1,135 @@
+// Fragments of the queries on `objects`, which is always aliased `o`. A source is a FROM clause that reads one index.
+// CROSS JOIN fixes SQLite's loop order, so that each range is one index seek.
+import type { Position } from 'geojson';
+
+import { MAX_SIZE_LEVEL } from '../../../services/database/objectIndex/indexColumns';
+import type { Attributes, Geometry, Layer, SyncState } from '../../../types/domain';
+import type { Bounds } from '../../../utils/bounds';
+import {
+  getDescendantRanges,
+  getFittingLevel,
+  listCellCodes,
+  MAX_CELL_LEVEL,
+  projectBounds,
+  type CodeRange,
+} from '../../../utils/quadtree';
+import type { ObjectFilter, ObjectSummary } from '../types';
+import { buildSql, joinConditions, type SqlFragment } from './sqlFragment';
+
+export interface SummaryRow {
+  localId: string;
+  layerId: string;
+  syncState: SyncState;
+  geometry: string;
+  attributes: string;
+}
+
+export const SUMMARY_COLUMNS = buildSql`
+  o.local_id AS localId, o.layer_id AS layerId, o.sync_state AS syncState, o.geometry, o.attributes`;
+export const CENTER_LONGITUDE = buildSql`(o.min_longitude + o.max_longitude) / 2`;
+export const CENTER_LATITUDE = buildSql`(o.min_latitude + o.max_latitude) / 2`;
+
+const SYNC_STATE_CONDITIONS = {
+  synced: buildSql`o.sync_state = 'synced'`,
+  pending: buildSql`o.sync_state IN ('new', 'modified')`,
+  conflict: buildSql`o.sync_state = 'conflict'`,
+  error: buildSql`o.sync_state = 'error'`,
+};
+
+export function toObjectSummary(row: SummaryRow): ObjectSummary {
+  return {
+    localId: row.localId,
+    layerId: row.layerId,
+    syncState: row.syncState,
+    geometry: JSON.parse(row.geometry) as Geometry,
+    attributes: JSON.parse(row.attributes) as Attributes,
+  };
+}
+
+export function buildLayerIdTable(layers: Layer[]): SqlFragment {
+  return buildSql`json_each(${JSON.stringify(layers.map((layer) => layer.id))})`;
+}
+
+/** Splits `filter` into one for its point layers and one for its line and polygon layers. */
+export function splitFilter(filter: ObjectFilter): { pointFilter: ObjectFilter; shapeFilter: ObjectFilter } {
+  return {
+    pointFilter: { ...filter, layers: filter.layers.filter((layer) => layer.geometryType === 'point') },
+    shapeFilter: { ...filter, layers: filter.layers.filter((layer) => layer.geometryType !== 'point') },
+  };
+}
+
+export function selectsOnlyUnsynced({ syncState }: ObjectFilter): boolean {
+  return syncState !== undefined && syncState !== 'synced';
+}
+
+/** Returns the conditions of `filter` other than its layers, which the source selects. */
+export function buildFilterCondition({ syncState, choices = {} }: ObjectFilter): SqlFragment {
+  const conditions = [buildSql`o.sync_state <> 'deleted'`];
+  if (syncState) conditions.push(SYNC_STATE_CONDITIONS[syncState]);
+  for (const [fieldKey, option] of Object.entries(choices)) {
+    conditions.push(buildSql`o.attributes ->> ${`$."${fieldKey}"`} = ${option}`);
+  }
+  return joinConditions(conditions);
+}
+
+export function buildBoundsCondition([west, south, east, north]: Bounds): SqlFragment {
+  return buildSql`
+    o.max_longitude >= ${west} AND o.min_longitude <= ${east}
+    AND o.max_latitude >= ${south} AND o.min_latitude <= ${north}`;
+}
+
+/** Returns the squared distance of a position from `origin`, in degrees of latitude. */
+export function buildSquaredDistance(
+  origin: Position,
+  longitude: SqlFragment = CENTER_LONGITUDE,
+  latitude: SqlFragment = CENTER_LATITUDE,
+): SqlFragment {
+  const east = buildSql`((${longitude} - ${origin[0]}) * ${Math.cos((origin[1] * Math.PI) / 180)})`;
+  const north = buildSql`(${latitude} - ${origin[1]})`;
+  return buildSql`(${east} * ${east} + ${north} * ${north})`;
+}
+
+/** Reads the objects whose centre lies in `ranges` of the deepest cells. */
+export function buildCellSource(filter: ObjectFilter, ranges: CodeRange[]): SqlFragment {
+  const indexedTable = selectsOnlyUnsynced(filter)
+    ? buildSql`objects AS o INDEXED BY unsynced_objects_by_cell ON o.sync_state <> 'synced' AND`
+    : buildSql`objects AS o INDEXED BY objects_by_cell ON`;
+  return buildSql`
+    ${buildLayerIdTable(filter.layers)} AS layer CROSS JOIN json_each(${JSON.stringify(ranges)}) AS cells
+    CROSS JOIN ${indexedTable}
+      o.layer_id = layer.value AND o.cell_code BETWEEN cells.value ->> 0 AND cells.value ->> 1`;
+}
+
+/** Reads the objects of `layers` that have an unsent change, wherever they are. */
+export function buildUnsyncedSource(layers: Layer[]): SqlFragment {
+  return buildSql`
+    ${buildLayerIdTable(layers)} AS layer CROSS JOIN objects AS o INDEXED BY unsynced_objects_by_cell
+    ON o.layer_id = layer.value AND o.sync_state <> 'synced'`;
+}
+
+/** Reads the points that may lie in `bounds`. */
+export function buildPointSource(filter: ObjectFilter, bounds: Bounds): SqlFragment {
+  const box = projectBounds(bounds);
+  const level = Math.min(MAX_CELL_LEVEL, getFittingLevel(box) + 1);
+  return buildCellSource(filter, getDescendantRanges(listCellCodes(box, level), level, MAX_CELL_LEVEL));
+}
+
+/**
+ * Reads the lines and polygons that may intersect `bounds`, largest first. A shape is no larger than a cell of its
+ * size level, so its centre lies within one such cell of `bounds`.
+ */
+export function buildShapeSource(layers: Layer[], bounds: Bounds): SqlFragment {
+  const box = projectBounds(bounds);
+  const boundsLevel = getFittingLevel(box) + 1;
+  const ranges = Array.from({ length: MAX_SIZE_LEVEL + 1 }, (_, sizeLevel) => {
+    const margin = 2 ** -sizeLevel;
+    const area = { minX: box.minX - margin, minY: box.minY - margin, maxX: box.maxX + margin, maxY: box.maxY + margin };
+    const level = Math.min(sizeLevel, boundsLevel);
+    return getDescendantRanges(listCellCodes(area, level), level, MAX_CELL_LEVEL).map((range) => [...range, sizeLevel]);
+  }).flat();
+  return buildSql`
+    json_each(${JSON.stringify(ranges)}) AS cells CROSS JOIN ${buildLayerIdTable(layers)} AS layer
+    CROSS JOIN objects AS o INDEXED BY shapes_by_cell
+    ON o.layer_id = layer.value AND o.size_level = cells.value ->> 2
+      AND o.cell_code BETWEEN cells.value ->> 0 AND cells.value ->> 1`;
+}

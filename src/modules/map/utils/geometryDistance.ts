@@ -1,0 +1,22 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import type { Position } from 'geojson';
+
+import type { Geometry } from '../../../types/domain';
+import { computeBounds, getBoundsCenter, getOutline } from '../../../utils/bounds';
+import { findNearestItem, listSegments, projectOntoSegment } from '../../../utils/planarGeometry';
+
+/** Returns the position of `geometry` that is nearest to `position`. A polygon's holes are not part of it. */
+export function findNearestPosition(geometry: Geometry, position: Position): Position {
+  if (geometry.type === 'Point') return geometry.coordinates;
+  if (geometry.type === 'Polygon' && booleanPointInPolygon(position, geometry)) return position;
+  const lines = geometry.type === 'Polygon' ? geometry.coordinates : [geometry.coordinates];
+  const candidates = lines
+    .flatMap(listSegments)
+    .map((segment) => ({ position: projectOntoSegment(position, segment) }));
+  return findNearestItem(candidates, position, Infinity)?.position ?? lines[0][0];
+}
+
+/** Returns the centre of the bounding box, which may lie off the geometry. */
+export function getGeometryCenter(geometry: Geometry): Position {
+  return getBoundsCenter(computeBounds(getOutline(geometry)));
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '../../../../config/theme';
+import { useAccountQuery, useAppStore, useIsReadOnly } from '../../../../store/hooks';
+import { showTooltip } from '../../../common/toasts';
+import ToolbarButton from './ToolbarButton';
+
+interface ToolbarProps {
+  projectId: string;
+  onAdd: () => void;
+  onSearchAddress: () => void;
+  onSync: () => void;
+}
+
+export default function Toolbar({ projectId, onAdd, onSearchAddress, onSync }: ToolbarProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isOnline = useAppStore((state) => state.isOnline);
+  const isReadOnly = useIsReadOnly();
+  const { data: counts } = useAccountQuery(['pendingCounts', projectId], (services) =>
+    services.pendingChanges.getCounts(projectId),
+  );
+  const count = counts?.total ?? 0;
+
+  return (
+    <View role="toolbar" style={[styles.toolbar, { paddingBottom: insets.bottom }]}>
+      <ToolbarButton
+        icon="add-location-alt"
+        label={t('map.toolbar.add')}
+        color={colors.accent}
+        disabledHint={isReadOnly ? t('common.readOnly') : undefined}
+        onPress={onAdd}
+      />
+      {/* Selecting is what a tap on the map does whenever nothing is being drawn. */}
+      <ToolbarButton
+        icon="touch-app"
+        label={t('map.toolbar.select')}
+        onPress={() => showTooltip(t('map.toolbar.selectHint'))}
+      />
+      <ToolbarButton
+        icon="search"
+        label={t('map.toolbar.address')}
+        disabledHint={isOnline ? undefined : t('map.toolbar.addressOffline')}
+        onPress={onSearchAddress}
+      />
+      <ToolbarButton
+        icon="sync"
+        label={t('map.toolbar.sync')}
+        disabledHint={isOnline ? undefined : t('map.toolbar.syncOffline')}
+        badge={count > 0 ? { count, label: t('map.toolbar.pendingCount', { count }) } : undefined}
+        onPress={onSync}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+});
