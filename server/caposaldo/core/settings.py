@@ -27,7 +27,7 @@ class ApiSettings(StorageSettings):
     database_pool_size: int = Field(default=8, ge=1, le=32)
 
 
-class GoogleSettings(BaseSettings):
+class ProductionSettings(ApiSettings):
     google_client_ids: Annotated[list[str], NoDecode, BeforeValidator(_split_commas), Field(min_length=1)]
 
 

@@ -32,6 +32,7 @@ class FeatureObject(ObjectContent, table=True):
     __tablename__ = "feature_object"
     __table_args__ = (
         Index("ix_feature_object_change", "project_id", "change_number"),
+        Index("ix_feature_object_layer", "layer_id", "id"),
         Index("ix_feature_object_geometry", "geometry", postgresql_using="gist"),
     )
 

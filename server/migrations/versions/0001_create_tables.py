@@ -181,6 +181,7 @@ def upgrade() -> None:
     )
     op.create_index("ix_feature_object_change", "feature_object", ["project_id", "change_number"], unique=False)
     op.create_index("ix_feature_object_geometry", "feature_object", ["geometry"], unique=False, postgresql_using="gist")
+    op.create_index("ix_feature_object_layer", "feature_object", ["layer_id", "id"], unique=False)
     op.create_table(
         "tile",
         sa.Column("project_id", sa.String(), nullable=False),
@@ -237,6 +238,7 @@ def downgrade() -> None:
     op.drop_table("relation")
     op.drop_table("object_revision")
     op.drop_table("tile")
+    op.drop_index("ix_feature_object_layer", table_name="feature_object")
     op.drop_index("ix_feature_object_geometry", table_name="feature_object", postgresql_using="gist")
     op.drop_index("ix_feature_object_change", table_name="feature_object")
     op.drop_table("feature_object")

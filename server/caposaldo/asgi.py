@@ -1,0 +1,17 @@
+"""The production entry point: `uvicorn caposaldo.asgi:app --no-access-log`."""
+
+import sys
+
+from caposaldo.auth.google import create_google_verifier
+from caposaldo.core.errors import InputError
+from caposaldo.core.logging import configure_logging
+from caposaldo.core.settings import ProductionSettings, load_settings
+from caposaldo.main import create_app
+
+try:
+    settings = load_settings(ProductionSettings)
+except InputError as error:
+    sys.exit(error.reason)
+
+configure_logging()
+app = create_app(settings, create_google_verifier(settings.google_client_ids))

@@ -1,0 +1,65 @@
+from hashlib import sha256
+from uuid import UUID
+
+from sqlalchemy import any_
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, select
+
+from caposaldo.attachments.images import decode_image
+from caposaldo.attachments.models import Attachment
+from caposaldo.core.errors import CodedError, NotFoundError
+from caposaldo.core.limits import MAX_ATTACHMENT_BYTES
+from caposaldo.core.storage import MediaStorage
+
+
+def store_attachment(
+    session: Session,
+    storage: MediaStorage,
+    *,
+    attachment_id: UUID,
+    project_id: str,
+    object_id: UUID,
+    content: bytes,
+    uploaded_by_id: UUID | None,
+    expected_sha256: str | None = None,
+) -> Attachment:
+    """Store a photo and its thumbnail. Storing the same id and content again rewrites the files."""
+    if len(content) > MAX_ATTACHMENT_BYTES:
+        raise CodedError("attachmentTooLarge", maxBytes=MAX_ATTACHMENT_BYTES)
+    digest = sha256(content).hexdigest()
+    if expected_sha256 not in (None, digest):
+        raise CodedError("checksumMismatch", actual=digest, expected=expected_sha256)
+    image = decode_image(content)
+
+    row = Attachment(
+        id=attachment_id,
+        project_id=project_id,
+        object_id=object_id,
+        sha256=digest,
+        size_bytes=len(content),
+        mime_type=image.mime_type,
+        uploaded_by_id=uploaded_by_id,
+    )
+    session.exec(insert(Attachment).values(row.model_dump()).on_conflict_do_nothing())
+    attachment = session.get_one(Attachment, attachment_id)
+    if attachment.project_id != project_id:
+        raise NotFoundError("attachment", attachment_id)
+    if attachment.sha256 != digest:
+        raise CodedError("checksumMismatch", actual=digest, expected=attachment.sha256)
+
+    # The files are written before the caller commits, so that a committed row always has them.
+    storage.write_file(attachment.storage_key, content)
+    storage.write_file(attachment.thumbnail_storage_key, image.thumbnail)
+    return attachment
+
+
+def find_missing_attachment_ids(session: Session, project_id: str, attachment_ids: list[UUID]) -> list[UUID]:
+    """Return the ids that have not been uploaded. Raise if one belongs to another project."""
+    if not attachment_ids:
+        return []
+    statement = select(Attachment.id, Attachment.project_id).where(Attachment.id == any_(attachment_ids))
+    project_ids = dict(session.exec(statement).all())
+    for attachment_id, owner_project_id in project_ids.items():
+        if owner_project_id != project_id:
+            raise NotFoundError("attachment", attachment_id)
+    return [attachment_id for attachment_id in attachment_ids if attachment_id not in project_ids]

@@ -1,0 +1,44 @@
+from uuid import UUID
+
+from sqlmodel import Session, select
+
+from caposaldo.auth.google import GoogleIdentity
+from caposaldo.auth.models import User
+from caposaldo.core.database import get_current_time
+from caposaldo.core.errors import CodedError
+
+
+def authenticate_identity(session: Session, identity: GoogleIdentity) -> User:
+    """Return the licensed user with the identity's email address, and bind it to that Google account.
+
+    The binding keeps out a later owner of a reassigned address.
+    """
+    email = identity.email.lower()
+    user = session.exec(select(User).where(User.email == email).with_for_update()).first()
+    if user is None:
+        raise CodedError("licence", cause="the account is unknown", email=email, userId=None)
+    if user.google_subject not in (None, identity.subject):
+        raise CodedError("licence", cause="the address is bound to another Google account", email=email, userId=None)
+    _require_licence(user)
+    user.google_subject = identity.subject
+    return user
+
+
+def get_licensed_user(session: Session, user_id: UUID) -> User:
+    user = session.get(User, user_id)
+    if user is None:
+        raise CodedError("licence", cause="the account is unknown", email=None, userId=str(user_id))
+    _require_licence(user)
+    return user
+
+
+def _require_licence(user: User) -> None:
+    if user.removed_at is not None:
+        cause = "the account was removed"
+    elif user.licence_valid_until is None:
+        cause = "the account has none"
+    elif user.licence_valid_until < get_current_time():
+        cause = f"it expired at {user.licence_valid_until.isoformat()}"
+    else:
+        return
+    raise CodedError("licence", cause=cause, email=user.email, userId=str(user.id))

@@ -1,0 +1,16 @@
+"""Structured logging."""
+
+import logging
+
+from pythonjsonlogger.orjson import OrjsonFormatter
+
+
+def configure_logging() -> None:
+    """Write one JSON object per record to standard error."""
+    handler = logging.StreamHandler()
+    handler.setFormatter(OrjsonFormatter(["levelname", "name", "message"], timestamp=True))
+    logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
+    # Uvicorn's own handler would print an unexpected error's traceback as plain text.
+    uvicorn_logger = logging.getLogger("uvicorn")
+    uvicorn_logger.handlers = []
+    uvicorn_logger.propagate = True

@@ -1,0 +1,95 @@
+"""Reads objects as JSON that PostgreSQL assembles, which is about ten times faster than rows through pydantic."""
+
+from uuid import UUID
+
+from sqlmodel import Session
+
+from caposaldo.core.database import fetch_value
+from caposaldo.objects.bbox import BoundingBox
+from caposaldo.objects.geometry import COORDINATE_DECIMALS
+from caposaldo.objects.schemas import ServerObject
+from caposaldo.projects.models import Project
+
+SIZE_SAMPLE_COUNT = 100
+
+# A row of feature_object as a ServerObject. Every text column goes through to_json, which escapes it.
+OBJECT_JSON = f"""concat(
+    '{{"serverId":"', id, '","layerId":', to_json(layer_id), ',"serverVersion":', version,
+    ',"geometry":', ST_AsGeoJSON(geometry, {COORDINATE_DECIMALS}, 0), ',"attributes":', attributes,
+    ',"attachmentIds":', to_json(attachment_ids), ',"gpsAccuracyMeters":', coalesce(gps_accuracy_meters::text, 'null'),
+    ',"createdBy":', to_json(created_by_name), ',"updatedByName":', to_json(updated_by_name),
+    ',"updatedAt":"', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    '","deleted":', deleted::text, '}}'
+)"""
+_RELATION_JSON = """concat(
+    '{"serverId":"', id, '","fromObjectId":"', from_object_id, '","toObjectId":"', to_object_id,
+    '","deleted":', deleted::text, '}'
+)"""
+
+# One statement reads both tables and the counter, so that the page and its cursor come from one snapshot.
+_PAGE = """
+WITH page_end AS MATERIALIZED (
+    SELECT coalesce((
+        (SELECT change_number FROM feature_object WHERE {objects} ORDER BY change_number LIMIT %(limit)s)
+        UNION ALL
+        (SELECT change_number FROM relation WHERE {relations} ORDER BY change_number LIMIT %(limit)s)
+        ORDER BY change_number OFFSET %(limit)s - 1 LIMIT 1
+    ), last_change_number) AS end_number, last_change_number
+    FROM project WHERE id = %(project_id)s
+)
+SELECT convert_to(concat(
+    '{{"objects":[',
+    (SELECT string_agg({object_json}, ',') FROM feature_object WHERE {objects} AND change_number <= end_number),
+    '],"relations":[',
+    (SELECT string_agg({relation_json}, ',') FROM relation WHERE {relations} AND change_number <= end_number),
+    '],"nextCursor":"', end_number, '","hasMore":', (end_number < last_change_number)::text, '}}'
+), 'UTF8')
+FROM page_end
+"""
+_IS_CHANGED = "project_id = %(project_id)s AND change_number > %(cursor)s"
+_IS_IN_BBOX = "ST_Intersects(geometry, ST_MakeEnvelope(%(west)s, %(south)s, %(east)s, %(north)s, 4326))"
+_IDS_IN_BBOX = f"SELECT id FROM feature_object WHERE project_id = %(project_id)s AND {_IS_IN_BBOX}"
+
+_PROJECT_PAGE = _PAGE.format(
+    objects=_IS_CHANGED, relations=_IS_CHANGED, object_json=OBJECT_JSON, relation_json=_RELATION_JSON
+)
+_BBOX_PAGE = _PAGE.format(
+    objects=f"{_IS_CHANGED} AND {_IS_IN_BBOX}",
+    relations=f"{_IS_CHANGED} AND from_object_id IN ({_IDS_IN_BBOX})",
+    object_json=OBJECT_JSON,
+    relation_json=_RELATION_JSON,
+)
+_AVERAGE_OBJECT_BYTES = f"""
+SELECT coalesce(avg(octet_length({OBJECT_JSON})), 0)::integer
+FROM generate_series(1, %(last_change_number)s::bigint, %(step)s::bigint) AS sample_number,
+LATERAL (
+    SELECT * FROM feature_object WHERE project_id = %(project_id)s AND change_number >= sample_number
+    ORDER BY change_number LIMIT 1
+) AS sample
+"""
+
+
+def read_object_page(session: Session, project_id: str, cursor: int, limit: int, bbox: BoundingBox | None) -> bytes:
+    """Return an ObjectPage with the first `limit` changes after `cursor`, tombstones included.
+
+    With `bbox`, it holds the objects that intersect the box and the relations that start at them.
+    """
+    parameters = {"project_id": project_id, "cursor": cursor, "limit": limit}
+    if bbox is None:
+        return bytes(fetch_value(session, _PROJECT_PAGE, parameters))
+    return bytes(fetch_value(session, _BBOX_PAGE, parameters | bbox._asdict()))
+
+
+def read_server_object(session: Session, object_id: UUID) -> ServerObject:
+    statement = f"SELECT {OBJECT_JSON} FROM feature_object WHERE id = %(id)s"
+    return ServerObject.model_validate_json(fetch_value(session, statement, {"id": object_id}))
+
+
+def estimate_object_bytes(session: Session, project: Project) -> int:
+    """Estimate the JSON size of all objects from an evenly spread sample."""
+    parameters = {
+        "project_id": project.id,
+        "last_change_number": project.last_change_number,
+        "step": project.last_change_number // SIZE_SAMPLE_COUNT + 1,
+    }
+    return project.object_count * int(fetch_value(session, _AVERAGE_OBJECT_BYTES, parameters))

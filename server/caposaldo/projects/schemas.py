@@ -1,0 +1,39 @@
+from datetime import datetime
+from uuid import UUID
+
+from caposaldo.core.schemas import CamelModel
+from caposaldo.projects.fields import FieldDefinition
+from caposaldo.projects.models import GeometryType, LayerColor
+
+
+class ProjectResponse(CamelModel):
+    id: str
+    org_id: str
+    name: str
+    description: str
+    extent: tuple[float, float, float, float]
+    """West, south, east and north in WGS 84 degrees."""
+    updated_at: datetime
+    object_count: int
+    object_bytes: int
+    """Estimated size of all objects as JSON."""
+
+
+class LayerResponse(CamelModel):
+    id: str
+    project_id: str
+    key: str
+    name: str
+    geometry_type: GeometryType
+    color: LayerColor
+    title_field: str | None
+    fields: list[FieldDefinition]
+    relation_targets: list[str]
+    version: int
+    archived: bool
+
+
+class SchemaResponse(CamelModel):
+    epoch: UUID
+    """Changes when the server is restored from a backup. A device then pulls from the start."""
+    layers: list[LayerResponse]

@@ -1,0 +1,1 @@
+"""Server tests. They need PostgreSQL with PostGIS; see conftest.py."""
