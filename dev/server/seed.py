@@ -6,6 +6,7 @@ from pathlib import Path
 from random import Random
 from uuid import uuid4
 
+from shapely import Point
 from sqlmodel import Session, select
 
 from caposaldo.admin.organizations import create_organization
@@ -33,6 +34,8 @@ from dev.server.town.layout import TOWN_NAME, TownLayout, generate_layout
 _DIRECTORY = Path(__file__).parent
 _ORGANIZATION_ID = "valserena"
 _AUTHOR = Author(name="Ufficio tecnico")
+# Relations are stored one at a time, so only the town centre gets them.
+_LINKED_RADIUS_METERS = 220
 _ASSET_GENERATORS = {
     "rete-idrica": generate_water_network,
     "illuminazione": generate_street_lighting,
@@ -100,5 +103,6 @@ def _write_assets(session: Session, project: Project, assets: list[Asset]) -> No
 def _link_assets(session: Session, project: Project, assets: list[Asset]) -> None:
     objects = {row.id: row for row in session.exec(select(FeatureObject).where(FeatureObject.project_id == project.id))}
     for asset in assets:
-        for target in asset.targets:
-            create_relation(session, uuid4(), objects[asset.id], objects[target.id])
+        if asset.geometry.distance(Point(0, 0)) < _LINKED_RADIUS_METERS:
+            for target in asset.targets:
+                create_relation(session, uuid4(), objects[asset.id], objects[target.id])

@@ -47,7 +47,7 @@ def _fill_plot_edge(plot: Polygon, style: BuildingStyle, random: Random, buildin
         angle = get_line_angle(edge, distance + width / 2)
         building = _move_footprint(footprint, edge.interpolate(distance + width / 2), angle)
         clearance = building.buffer(style.gap_range[0] * 0.7 - 0.6, join_style="mitre")
-        is_free = not shapely.intersects(clearance, buildings).any() if buildings else True
+        is_free = not shapely.intersects(clearance, buildings).any()
         if is_free and building.area > _MIN_BUILDING_AREA and allowed_area.contains(building):
             buildings.append(building)
             distance += width + random.uniform(*style.gap_range)

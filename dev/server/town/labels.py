@@ -5,14 +5,15 @@ from functools import cache
 
 import font_roboto
 from PIL import Image, ImageDraw, ImageFilter, ImageFont
-from shapely import LineString, Point
+from shapely import LineString, MultiLineString, Point, box, intersects
 from shapely.geometry.base import BaseGeometry
 from shapely.ops import substring
 
 from dev.server.town.canvas import TileGrid
-from dev.server.town.shapes import get_line_angle
+from dev.server.town.shapes import get_line_angle, list_lines
 
 _SUPERSAMPLING = 4
+_LETTER_SPACING_PIXELS = 0.15
 _HALO_COLOR = "#ffffff"
 _REPEAT_DISTANCE_PIXELS = 420
 _MIN_STRAIGHTNESS = 0.975
@@ -32,7 +33,8 @@ class LabelPainter:
 
     def paint_along_line(self, text: str, line: LineString, font_size: float, color: str) -> None:
         width = _measure_text(text, font_size)
-        for path in self._grid.convert_to_pixels([line]):
+        lines = MultiLineString(self._grid.convert_to_pixels([line]))
+        for path in list_lines(lines.intersection(box(0, 0, *self._image.size))):
             label_count = max(1, round(path.length / _REPEAT_DISTANCE_PIXELS))
             section_length = path.length / label_count
             if section_length < width + 2 * font_size:
@@ -47,8 +49,7 @@ class LabelPainter:
         start, end = baseline.coords[0], baseline.coords[-1]
         area = baseline.buffer(font_size * 0.75)
         is_straight = math.dist(start, end) >= baseline.length * _MIN_STRAIGHTNESS
-        is_visible = 0 < start[0] < self._image.width and 0 < start[1] < self._image.height
-        if not is_straight or not is_visible or any(map(area.intersects, self._occupied_areas)):
+        if not is_straight or intersects(area, self._occupied_areas).any():
             return False
         self._occupied_areas.append(area)
 
@@ -77,16 +78,19 @@ def _render_text_mask(text: str, baseline: LineString, font_size: float, bounds:
 
 @cache
 def _render_glyph(character: str, font_size: float, degrees: int) -> Image.Image:
-    half_size = round(font_size * _SUPERSAMPLING * 0.75)
+    if degrees != 0:
+        return _render_glyph(character, font_size, 0).rotate(degrees, Image.Resampling.BILINEAR)
+    half_size = round(font_size * _SUPERSAMPLING * 0.7)
     glyph = Image.new("L", (2 * half_size, 2 * half_size))
     ImageDraw.Draw(glyph).text((half_size, half_size), character, fill=255, font=_load_font(font_size), anchor="mm")
-    return glyph.rotate(degrees, Image.Resampling.BILINEAR)
+    return glyph
 
 
 @cache
 def _measure_text(text: str, font_size: float) -> float:
-    letter_spacing = 0.15
-    return sum(_load_font(font_size).getlength(character) / _SUPERSAMPLING + letter_spacing for character in text)
+    if len(text) > 1:
+        return sum(_measure_text(character, font_size) for character in text)
+    return _load_font(font_size).getlength(text) / _SUPERSAMPLING + _LETTER_SPACING_PIXELS
 
 
 @cache

@@ -44,5 +44,5 @@ def _render_tiles(content: MapContent, zoom: int) -> Iterator[tuple[int, int, in
 
 def _encode_png(tile: Image.Image) -> bytes:
     buffer = BytesIO()
-    tile.save(buffer, "PNG", compress_level=3)
+    tile.save(buffer, "PNG", compress_level=2)
     return buffer.getvalue()
