@@ -18,7 +18,7 @@ function createComponentProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    // These two run in plain Node: under jest-expo, axios uses a mocked fetch that resolves every request.
+    // These run in plain Node: under jest-expo, axios uses a mocked fetch that resolves every request.
     { ...nodeProject, displayName: 'unit', roots: ['<rootDir>/src', '<rootDir>/dev'], testMatch: ['**/*.test.ts'] },
     {
       ...nodeProject,
@@ -28,6 +28,7 @@ module.exports = {
       globalSetup: '<rootDir>/tests/support/server/startTestServer.ts',
       globalTeardown: '<rootDir>/tests/support/server/stopTestServer.ts',
     },
+    { ...nodeProject, displayName: 'release', roots: ['<rootDir>/tests/release'], testMatch: ['**/*.test.ts'] },
     createComponentProject('ios'),
     createComponentProject('android'),
   ],
