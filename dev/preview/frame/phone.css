@@ -57,3 +57,14 @@ textarea[dir] {
 .leaflet-layer {
   isolation: isolate;
 }
+
+/* In a browser, react-native-screens drops the style of a screen when detachInactiveScreens is false. */
+div:has(> div[style^='display: flex; visibility']) {
+  position: absolute;
+  inset: 0;
+}
+
+/* React Navigation asks for the desktop's font. */
+[style*='system-ui'] {
+  font-family: Roboto !important;
+}
