@@ -18,3 +18,6 @@ export const REQUEST_TIMEOUT_MS = 20_000;
 
 /** The `maxLength` of a text field whose schema gives none. */
 export const DEFAULT_MAX_TEXT_LENGTH = 255;
+
+/** The server refuses a geometry with more positions. */
+export const MAX_VERTEX_COUNT = 20_000;

@@ -7,6 +7,7 @@ import ConflictScreen from '../modules/sync/screens/ConflictScreen';
 import PendingListScreen from '../modules/sync/screens/PendingListScreen';
 import SyncCenterScreen from '../modules/sync/screens/SyncCenterScreen';
 import TeamScreen from '../modules/sync/screens/TeamScreen';
+import GeometryEditorScreen from '../modules/workspace/screens/GeometryEditorScreen';
 import LinkPickerScreen from '../modules/workspace/screens/LinkPickerScreen';
 import ObjectFormScreen from '../modules/workspace/screens/ObjectFormScreen';
 import WorkspaceScreen from '../modules/workspace/screens/WorkspaceScreen';
@@ -23,6 +24,7 @@ export default function RootStack() {
       <Stack.Screen name="Download" component={DownloadScreen} />
       <Stack.Screen name="Workspace" component={WorkspaceScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="ObjectForm" component={ObjectFormScreen} />
+      <Stack.Screen name="GeometryEditor" component={GeometryEditorScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="LinkPicker" component={LinkPickerScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen
         name="PhotoViewer"

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { ObjectFormResults, ObjectFormSource } from '../modules/objects/types/objectForm';
+import type { ObjectFormResults, ObjectFormSource, PlacedGeometry } from '../modules/objects/types/objectForm';
 import type { Geometry } from './featureObject';
 
 export type TabParamList = {
@@ -16,6 +16,7 @@ export type RootStackParamList = {
   Download: { projectId: string };
   Workspace: { projectId: string };
   ObjectForm: ObjectFormSource | ObjectFormResults;
+  GeometryEditor: { projectId: string; layerId: string; objectId: string } & PlacedGeometry;
   LinkPicker: { layerId: string; objectId: string; geometry: Geometry; linkedObjectIds: string[] };
   PhotoViewer: { objectId: string; attachmentIds: string[]; initialIndex: number; title: string };
   SyncCenter: undefined;

@@ -22,6 +22,7 @@ export default function HandleMarkers({ controller, session }: DrawingViewProps)
     return (
       <ImageMarker
         key={`${imageName}-${handle.address.ringIndex}-${handle.address.vertexIndex}`}
+        testID={`${handle.kind}-handle`}
         position={handle.position}
         image={MARKER_IMAGES[imageName]}
         zIndex={SKETCH_Z_INDEX + (imageName === 'vertexSelected' ? 2 : 1)}

@@ -30,7 +30,12 @@ export default function PlacementPreview({ controller, session }: DrawingViewPro
         />
       )}
       {snapTarget && (
-        <ImageMarker position={snapTarget.position} image={MARKER_IMAGES.snapTarget} zIndex={SKETCH_Z_INDEX} />
+        <ImageMarker
+          testID="snap-target"
+          position={snapTarget.position}
+          image={MARKER_IMAGES.snapTarget}
+          zIndex={SKETCH_Z_INDEX}
+        />
       )}
     </>
   );

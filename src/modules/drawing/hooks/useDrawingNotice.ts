@@ -32,6 +32,8 @@ export function useDrawingNotice({ controller, session }: DrawingViewProps): Dra
     switch (rejection.code) {
       case 'tooFewVertices':
         return { tone: 'error', icon: 'error', message: t(`drawing.notices.missingVertices.${geometryType}`) };
+      case 'tooManyVertices':
+        return { tone: 'error', icon: 'error', message: t('errors.tooManyVertices') };
       case 'selfIntersection':
       case 'collinear':
       case 'invalidHole':

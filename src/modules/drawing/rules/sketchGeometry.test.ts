@@ -1,4 +1,5 @@
 import { buildVertex } from '../../../../tests/support/drawingBuilders';
+import { MAX_VERTEX_COUNT } from '../../../config/limits';
 import { buildRings, completeSketch, listPositions } from './sketchGeometry';
 
 const A = buildVertex(0, 0);
@@ -22,6 +23,12 @@ test('drops a vertex that was added twice, and closes the ring', () => {
   const { geometry } = completeSketch('polygon', [[A, B, B, C]]);
 
   expect(geometry).toEqual({ type: 'Polygon', coordinates: [listPositions([A, B, C, A])] });
+});
+
+test('refuses more vertices than the server accepts', () => {
+  const vertices = Array.from({ length: MAX_VERTEX_COUNT + 1 }, (_, index) => (index % 2 ? A : B));
+
+  expect(completeSketch('line', [vertices])).toEqual({ error: 'tooManyVertices' });
 });
 
 test('accepts a line that crosses itself', () => {

@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 
+import { MAX_VERTEX_COUNT } from '../../../config/limits';
 import type { GeometryType, Geometry } from '../../../types/domain';
 import type { Vertex } from '../types/drawingSession';
 import { getGeometryError, type GeometryError } from './geometryValidation';
@@ -15,7 +16,7 @@ const COLLINEAR_TOLERANCE_METERS = 0.01;
 /** Validation compares every pair of edges, which is too slow to repeat for each vertex of a long track. */
 const MAX_LIVE_VALIDATION_VERTEX_COUNT = 100;
 
-export type SketchError = GeometryError | 'collinear';
+export type SketchError = GeometryError | 'collinear' | 'tooManyVertices';
 
 export type SketchResult = { error: SketchError } | { geometry: Geometry; gpsAccuracyMeters: number | null };
 
@@ -86,6 +87,7 @@ function arePositionsCollinear(positions: Position[]): boolean {
 export function completeSketch(geometryType: GeometryType, rings: Vertex[][]): SketchResult {
   const geometry = buildGeometry(geometryType, rings);
   if (!geometry) return { error: 'tooFewVertices' };
+  if (listGeometryParts(geometry).flat().length > MAX_VERTEX_COUNT) return { error: 'tooManyVertices' };
   const error = getGeometryError(geometry);
   if (error === 'tooFewVertices') return { error };
   if (geometry.type === 'Polygon' && geometry.coordinates.some(arePositionsCollinear)) return { error: 'collinear' };

@@ -73,7 +73,7 @@ export default function GeometryEditor({
         <DrawingOverlay controller={controller} />
       </ProjectMap>
       <DrawingControls controller={controller}>
-        <MapControls projectId={project.id} viewport={viewport} onLocate={centerMap} />
+        <MapControls projectId={project.id} filter={filter} viewport={viewport} onLocate={centerMap} />
       </DrawingControls>
     </View>
   );

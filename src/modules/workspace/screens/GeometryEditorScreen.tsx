@@ -1,6 +1,6 @@
 import { useAccountQuery } from '../../../store/hooks';
 import type { RootScreenProps } from '../../../types/navigation';
-import { useProject } from '../../projects/hooks/useProject';
+import { useProject } from '../../common/hooks/useProject';
 import GeometryEditor from '../components/GeometryEditor';
 
 /** Opens above the form, which stays mounted and so keeps its typed values. */

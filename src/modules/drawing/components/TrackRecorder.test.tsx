@@ -1,0 +1,114 @@
+import { act, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+
+import { PROJECT_ID } from '../../../../tests/support/apiBuilders';
+import { buildSession, buildVertex } from '../../../../tests/support/drawingBuilders';
+import { emitFix, getDrawnVertices, pressButton, renderDrawing, tapMap } from '../../../../tests/support/drawingScreen';
+import { createTestApp } from '../../../../tests/support/renderScreen';
+import { readRecoveredTrack, replaceTrackRecord } from '../services/trackRecovery';
+
+jest.mock('expo-keep-awake');
+
+const TRACK = [buildVertex(0, 0, 3), buildVertex(10, 0, 3)];
+
+async function recordTrack() {
+  const app = await renderDrawing('pipes');
+  await pressButton('Drawing tools');
+  await pressButton(/Record while walking/);
+  await emitFix(app, 0, 0);
+  await emitFix(app, 10, 0);
+  return app;
+}
+
+async function createAppWithTrackRecord() {
+  const app = await createTestApp();
+  const layer = await app.services.layers.get(`${PROJECT_ID}.pipes`);
+  await replaceTrackRecord(app.services.recovery, null, buildSession('line', TRACK, { layer, hasTrack: true }));
+  return app;
+}
+
+test('walking adds a vertex for each fix', async () => {
+  const app = await recordTrack();
+
+  expect(getDrawnVertices(app)).toEqual(TRACK);
+});
+
+test('recording keeps the screen awake', async () => {
+  jest.mocked(useKeepAwake).mockClear();
+
+  await recordTrack();
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('a fix worse than the threshold is skipped, with the reason', async () => {
+  const app = await recordTrack();
+
+  await emitFix(app, 80, 0, 25);
+
+  expect(screen.getByText(/accuracy is 25 m/)).toBeOnTheScreen();
+  expect(getDrawnVertices(app)).toEqual(TRACK);
+});
+
+test('a paused track ignores fixes', async () => {
+  const app = await recordTrack();
+  await pressButton('Pause');
+
+  await emitFix(app, 20, 0);
+
+  expect(getDrawnVertices(app)).toEqual(TRACK);
+});
+
+test('a finished track ignores fixes while its form is open', async () => {
+  const app = await recordTrack();
+  await pressButton('Finish');
+
+  await emitFix(app, 20, 0);
+
+  expect(getDrawnVertices(app)).toEqual(TRACK);
+});
+
+test('the recovery record holds the track', async () => {
+  const app = await recordTrack();
+
+  expect((await readRecoveredTrack(app.services.recovery)).rings).toEqual([TRACK]);
+});
+
+test('ending the drawing deletes the recovery record', async () => {
+  const app = await recordTrack();
+
+  await act(async () => app.store.getState().clearDrawing());
+
+  expect(await readRecoveredTrack(app.services.recovery)).toBeNull();
+});
+
+test('a drawing made by hand has no recovery record', async () => {
+  const app = await renderDrawing('pipes');
+
+  await tapMap([0, 0], [10, 0]);
+
+  expect(await readRecoveredTrack(app.services.recovery)).toBeNull();
+});
+
+test('a launch with a recovery record reopens the track, paused', async () => {
+  const app = await createAppWithTrackRecord();
+
+  await app.renderRoute('Tabs');
+
+  expect(await screen.findByRole('button', { name: 'Resume track' })).toBeOnTheScreen();
+  expect(getDrawnVertices(app)).toEqual(TRACK);
+});
+
+test('a recovered track opens below a form that is already in front', async () => {
+  const app = await createAppWithTrackRecord();
+  const geometry = { type: 'LineString', coordinates: TRACK.map((vertex) => vertex.position) };
+
+  await app.renderRoute('ObjectForm', {
+    mode: 'create',
+    layerId: `${PROJECT_ID}.pipes`,
+    geometry,
+    gpsAccuracyMeters: 3,
+  });
+
+  expect(app.navigation.getRootState().routes.map((route) => route.name)).toEqual(['Tabs', 'Workspace', 'ObjectForm']);
+});

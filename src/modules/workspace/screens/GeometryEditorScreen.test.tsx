@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildServerObject, PROJECT_ID } from '../../../../tests/support/apiBuilders';
+import { buildPosition } from '../../../../tests/support/drawingBuilders';
+import { emitFix, moveCamera, pressButton, tapMap } from '../../../../tests/support/drawingScreen';
+import { createTestApp } from '../../../../tests/support/renderScreen';
+import { MAX_HANDLE_COUNT } from '../../drawing/rules/vertexHandles';
+
+function buildLine(...offsets) {
+  return { type: 'LineString', coordinates: offsets.map((offset) => buildPosition(...offset)) };
+}
+
+const PIPE = buildLine([0, 0], [60, 0], [60, 60]);
+
+async function renderEditor(layerKey, geometry, gpsAccuracyMeters = null) {
+  const layerId = `${PROJECT_ID}.${layerKey}`;
+  const object = buildServerObject({ layerId, geometry, gpsAccuracyMeters });
+  const app = await createTestApp({ objects: [object] });
+  const objectId = object.serverId;
+  const formRoute = { name: 'ObjectForm', params: { mode: 'edit', objectId } };
+  const params = { projectId: PROJECT_ID, layerId, objectId, geometry, gpsAccuracyMeters };
+  await app.renderRoute('GeometryEditor', params, [{ name: 'Tabs' }, formRoute]);
+  await moveCamera(buildPosition(0, 0));
+  return app;
+}
+
+async function finishEditing({ navigation }) {
+  await pressButton('Finish');
+  return navigation.getCurrentRoute().params.editedGeometry;
+}
+
+test('a tap moves the selected vertex', async () => {
+  const app = await renderEditor('pipes', PIPE);
+
+  await tapMap([60, 0], [90, -20]);
+
+  expect((await finishEditing(app)).geometry).toEqual(buildLine([0, 0], [90, -20], [60, 60]));
+});
+
+test('a vertex moved by a metre does not snap back to the stored geometry', async () => {
+  const app = await renderEditor('pipes', PIPE);
+  await pressButton('Select nearest vertex');
+  await moveCamera(buildPosition(0, 1));
+
+  await pressButton('Move here');
+
+  expect((await finishEditing(app)).geometry).toEqual(buildLine([0, 1], [60, 0], [60, 60]));
+});
+
+test('a tap midway along an edge inserts a vertex', async () => {
+  const app = await renderEditor('pipes', PIPE);
+
+  await tapMap([30, 0], [30, -25]);
+
+  expect((await finishEditing(app)).geometry).toEqual(buildLine([0, 0], [30, -25], [60, 0], [60, 60]));
+});
+
+test('the selected vertex can be removed', async () => {
+  const app = await renderEditor('pipes', PIPE);
+  await tapMap([60, 0]);
+
+  await pressButton('Remove vertex');
+
+  expect((await finishEditing(app)).geometry).toEqual(buildLine([0, 0], [60, 60]));
+});
+
+test('a point moved to the GPS position takes its accuracy', async () => {
+  const app = await renderEditor('hydrants', { type: 'Point', coordinates: buildPosition(0, 0) });
+  await emitFix(app, 8, 3, 2);
+
+  await pressButton('Move to GPS');
+
+  const geometry = { type: 'Point', coordinates: buildPosition(8, 3) };
+  expect(await finishEditing(app)).toEqual({ geometry, gpsAccuracyMeters: 2 });
+});
+
+test('a GPS point moved by hand loses its accuracy', async () => {
+  const app = await renderEditor('hydrants', { type: 'Point', coordinates: buildPosition(0, 0) }, 2);
+
+  await tapMap([8, 3]);
+
+  expect((await finishEditing(app)).gpsAccuracyMeters).toBeNull();
+});
+
+test('discarding the changes returns to the form without a geometry', async () => {
+  const app = await renderEditor('pipes', PIPE);
+  await tapMap([60, 0], [90, -20]);
+  await pressButton('Close geometry editing');
+
+  await pressButton('Discard');
+
+  expect(app.navigation.getCurrentRoute().name).toBe('ObjectForm');
+  expect(app.navigation.getCurrentRoute().params.editedGeometry).toBeUndefined();
+});
+
+test('a line of 1,000 vertices mounts a bounded number of markers', async () => {
+  await renderEditor('pipes', buildLine(...Array.from({ length: 1000 }, (_, index) => [index, index % 2])));
+
+  expect(screen.getAllByTestId('map-marker')).toHaveLength(MAX_HANDLE_COUNT);
+});
