@@ -6,7 +6,7 @@ export function isLicenceActive(profile: AccountProfile, deviceTimeMs: number): 
   return !profile.isLicenceRefused && nowMs < Date.parse(profile.user.licenceValidUntil);
 }
 
-/** Returns the last licensed calendar day, as `YYYY-MM-DD`. The server counts licence days in UTC. */
+/** Returns the last licensed day as `YYYY-MM-DD`. A licence ends late on that day in UTC too, whatever the device's zone. */
 export function getLastLicensedDate(licenceValidUntil: string): string {
-  return new Date(Date.parse(licenceValidUntil) - 1).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return new Date(licenceValidUntil).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }

@@ -2,9 +2,9 @@ import { BYTES_PER_MEGABYTE } from '../../../config/limits';
 import type { BasemapZoomLevel } from '../../../services/api';
 import { AppError } from '../../../services/AppError';
 import type { ServiceContext } from '../../../services/ServiceContext';
+import { detectImageMimeType } from '../../attachments/utils/imageFormat';
 
 const CONCURRENT_REQUEST_COUNT = 5;
-const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47];
 /** A download stops above a full disk, so that the user can still save work. */
 const RESERVED_BYTES = 10 * BYTES_PER_MEGABYTE;
 const TILES_PER_SPACE_CHECK = 25;
@@ -31,7 +31,7 @@ export async function downloadTiles(
 
   async function storeTile(address: string, bytes: Uint8Array): Promise<void> {
     // The Android map crashes on a tile that it cannot decode, such as a captive portal's page.
-    if (PNG_SIGNATURE.some((byte, index) => bytes[index] !== byte)) {
+    if (detectImageMimeType(bytes) !== 'image/png') {
       throw new AppError('unexpectedResponse', `tile ${address} of project ${projectId} is not a PNG`);
     }
     if (totals.tileCount % TILES_PER_SPACE_CHECK === 0) {
