@@ -1,5 +1,6 @@
 """Writes GeoPackage and GeoJSON through GDAL."""
 
+from collections.abc import Iterator
 from pathlib import Path
 
 import pyarrow as pa
@@ -19,8 +20,19 @@ def write_layer(path: Path, table: ExportTable, projection: Projection, driver: 
             "geometry_type": GEOJSON_TYPES[table.geometry_type],
             "crs": projection.crs.to_wkt(),
         }
-    batches = pa.RecordBatchReader.from_batches(table.schema, table.batches)
+    read_errors: list[BaseException] = []
+
+    def read_batches() -> Iterator[pa.RecordBatch]:
+        # pyogrio replaces an error of the stream, such as a lost connection, with one that does not name the cause.
+        try:
+            yield from table.batches
+        except (Exception, KeyboardInterrupt) as error:
+            read_errors.append(error)
+
+    batches = pa.RecordBatchReader.from_batches(table.schema, read_batches())
     pyogrio.write_arrow(batches, path, layer=table.name, driver=driver, **geometry_arguments, **options)
+    if read_errors:
+        raise read_errors[0]
 
 
 def write_geopackage(path: Path, tables: list[ExportTable], projection: Projection) -> None:

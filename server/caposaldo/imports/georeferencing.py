@@ -79,7 +79,9 @@ def georeference_geometries(
             "or --allow-outside-extent if the positions are right."
         )
     for index, is_row_swapped in zip(far_indexes.tolist(), is_swapped, strict=True):
-        cause = f"the position is {describe_distance(distances[index])}; correct it, or pass --allow-outside-extent"
+        cause = f"the position is {describe_distance(distances[index])}"
+        if np.isfinite(distances[index]):
+            cause += "; correct it, or pass --allow-outside-extent"
         table.add_error(index, columns.name, SWAPPED_AXES_CAUSE if is_row_swapped else cause)
     if outside_count := np.count_nonzero(distances > NOTICE_DISTANCE_KILOMETERS):
         table.notices.append(f"Rows more than {NOTICE_DISTANCE_KILOMETERS} km outside the project: {outside_count}.")

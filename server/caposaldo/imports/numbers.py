@@ -11,8 +11,9 @@ POINT, COMMA = DecimalSeparator.POINT, DecimalSeparator.COMMA
 
 
 def compile_number_pattern(decimal: str, grouping: str) -> re.Pattern[str]:
-    grouped_digits = rf"[1-9]\d{{0,2}}(?:[{grouping}\s'\u2019]\d{{3}})+"
-    return re.compile(rf"[-+\u2212]?(?:(?:\d+|{grouped_digits})(?:[{decimal}]\d*)?|[{decimal}]\d+)(?:[eE][-+]?\d+)?")
+    grouped = rf"[1-9]\d{{0,2}}(?:[{grouping}\s'\u2019]\d{{3}})+(?:[{decimal}]\d*)?"
+    plain = rf"(?:\d+(?:[{decimal}]\d*)?|[{decimal}]\d+)(?:[eE][-+]?\d+)?"
+    return re.compile(rf"[-+\u2212]?(?:{plain}|{grouped})")
 
 
 NUMBER_PATTERNS = {POINT: compile_number_pattern(".", ","), COMMA: compile_number_pattern(",", ".")}

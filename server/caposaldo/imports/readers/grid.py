@@ -1,4 +1,4 @@
-"""Turns the rows of a CSV file or a sheet into a table: finds the header, and skips title and empty rows."""
+"""Turns CSV or sheet rows into a table: finds the header, and skips titles, empty rows and its repeats."""
 
 from collections.abc import Iterable, Sequence
 from itertools import islice, zip_longest
@@ -36,7 +36,9 @@ def build_table(rows: Sequence[Row], selector: TableSelector, delimiter: str | N
         )
     header_index = counts.index(max(counts))
     header = rows[header_index]
-    row_indexes = [index for index in range(header_index + 1, len(rows)) if has_content(rows[index])]
+    row_indexes = [
+        index for index in range(header_index + 1, len(rows)) if has_content(rows[index]) and rows[index] != header
+    ]
     table = SourceTable(columns=[], row_numbers=[index + 1 for index in row_indexes], delimiter=delimiter)
 
     for index, (name, *cells) in enumerate(zip_longest(header, *(rows[index] for index in row_indexes))):
