@@ -1,4 +1,5 @@
 import { type DeviceState, useDeviceState } from './device/deviceState';
+import { waitForIdleStorage } from './device/storageActivity';
 import { getPointAt } from './map/camera';
 import { getTopmostMap } from './map/mountedMaps';
 
@@ -6,6 +7,8 @@ type Position = [longitude: number, latitude: number];
 
 /** Lets the control panel and the browser tests operate the simulated phone. */
 export const previewControl = {
+  waitForIdleStorage,
+
   setDevice(state: Partial<DeviceState>): void {
     useDeviceState.setState(state);
   },

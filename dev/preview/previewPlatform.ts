@@ -1,8 +1,7 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
 import { cryptoProvider } from '../../src/platform/native/cryptoProvider';
 import type { DevicePlatform } from '../../src/platform/types';
 import { requestTestIdToken } from '../shared/testSignIn';
+import { openDatabase } from './device/database';
 import DatePicker from './device/DatePicker';
 import { useDeviceState } from './device/deviceState';
 import { fileStorage } from './device/fileStorage';
@@ -22,7 +21,7 @@ export const previewPlatform: DevicePlatform = {
   fileStorage,
   secureStorage,
   crypto: cryptoProvider,
-  openDatabase: (name) => openDatabaseAsync(name),
+  openDatabase,
   map: { MapView, UrlTile, Marker, Polyline, Polygon, Circle },
   DatePicker,
   networkStatus,

@@ -2,6 +2,7 @@ import { createStore, del, get, promisifyRequest, set, values } from 'idb-keyval
 
 import type { FileStorage } from '../../../src/platform/types';
 import { useDeviceState } from './deviceState';
+import { trackActivity } from './storageActivity';
 
 const DOCUMENT_DIRECTORY = '/documents/';
 
@@ -15,7 +16,7 @@ function getDescendantRange(path: string): IDBKeyRange {
 }
 
 function findBytes(path: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
-  return get(path, files);
+  return trackActivity(get(path, files));
 }
 
 async function readBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {

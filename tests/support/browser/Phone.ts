@@ -52,6 +52,11 @@ export class Phone {
     await this.tapButton(this.t('auth.continueWithGoogle'));
   }
 
+  /** Waits until the app has drawn what it reads from its database and files. A busy app is waited for 8 s at most. */
+  async waitUntilSettled(quietMs = 150): Promise<void> {
+    await this.page.evaluate((value) => window.previewControl.waitForIdleStorage(value, 8000), quietMs);
+  }
+
   async waitForMap(): Promise<void> {
     await expect(this.page.locator('.leaflet-container').last()).toBeVisible();
   }
@@ -69,6 +74,7 @@ export class Phone {
   async tapCoordinate(position: Position): Promise<void> {
     const getPixel = () => this.page.evaluate((value) => window.previewControl.getPixel(value), position);
     await this.waitForMap();
+    await this.waitUntilSettled();
     if (!(await getPixel()).isTappable) await this.setCamera(position);
     await expect.poll(getPixel).toMatchObject({ isTappable: true });
     const { x, y } = await getPixel();

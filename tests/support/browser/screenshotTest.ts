@@ -21,9 +21,9 @@ export const test = e2eTest.extend<{ capture: (name: string) => Promise<void> },
   ],
 
   /** Writes the screen to `screenshots/<variant>/<name>.png`. */
-  capture: async ({ page }, use, { project }) => {
+  capture: async ({ page, phone }, use, { project }) => {
     await use(async (name) => {
-      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await phone.waitUntilSettled(SETTLE_DELAY_MS);
       const variant = project.name.replace('screenshots-', '');
       await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', variant, `${name}.png`) });
     });
