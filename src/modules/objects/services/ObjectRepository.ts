@@ -86,7 +86,7 @@ export class ObjectRepository {
     origin: ChangeOrigin,
   ): Promise<void> {
     const keptIds = listReferencedAttachmentIds(next);
-    if (origin === 'server' && previous.pendingOperation !== 'delete') keptIds.push(...previous.content.attachmentIds);
+    if (origin === 'server') keptIds.push(...previous.content.attachmentIds);
     const droppedIds = listReferencedAttachmentIds(previous).filter((id) => !keptIds.includes(id));
     if (droppedIds.length > 0) {
       await deleteAttachments(transaction, this.fileStorage, `local_id ${IN_JSON_ARRAY}`, [JSON.stringify(droppedIds)]);

@@ -36,7 +36,7 @@ export async function unlinkRelations(transaction: Transaction, relationIds: str
   const params = [JSON.stringify(relationIds)];
   await transaction.run(
     `DELETE FROM relations
-     WHERE local_id ${IN_JSON_ARRAY} AND pending_operation = 'create' AND outstanding_operation IS NULL`,
+     WHERE local_id ${IN_JSON_ARRAY} AND pending_operation = 'create' AND NOT is_outstanding`,
     params,
   );
   await transaction.run(

@@ -87,15 +87,12 @@ function toNamedObject(record: ObjectRecord | undefined, layersById: Map<string,
 }
 
 async function discardRelationChange(transaction: Transaction, relationId: string): Promise<void> {
-  const relation = await transaction.getFirst<{ pending: string | null; outstanding: string | null }>(
-    'SELECT pending_operation AS pending, outstanding_operation AS outstanding FROM relations WHERE local_id = ?',
+  const relation = await transaction.getFirst<{ pending: string | null; isOutstanding: number }>(
+    'SELECT pending_operation AS pending, is_outstanding AS isOutstanding FROM relations WHERE local_id = ?',
     [relationId],
   );
-  if (relation?.outstanding) {
-    throw new AppError(
-      'requestOutstanding',
-      `${relation.outstanding} of relation ${relationId} has no definitive response`,
-    );
+  if (relation?.isOutstanding) {
+    throw new AppError('requestOutstanding', `the last request for relation ${relationId} has no definitive response`);
   }
   if (relation?.pending === 'create') return unlinkRelations(transaction, [relationId]);
   await transaction.run('UPDATE relations SET pending_operation = NULL, failure = NULL WHERE local_id = ?', [

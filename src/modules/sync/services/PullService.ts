@@ -87,7 +87,7 @@ async function storeRelations(transaction: Transaction, projectId: string, relat
     `INSERT INTO relations (local_id, project_id, from_object_id, to_object_id)
      SELECT value ->> 'serverId', ?, value ->> 'fromObjectId', value ->> 'toObjectId' FROM json_each(?)
      WHERE NOT value ->> 'deleted'
-     ON CONFLICT (local_id) DO UPDATE SET pending_operation = NULL, outstanding_operation = NULL, failure = NULL
+     ON CONFLICT (local_id) DO UPDATE SET pending_operation = NULL, is_outstanding = 0, failure = NULL
      WHERE pending_operation = 'create'`,
     [projectId, JSON.stringify(relations)],
   );

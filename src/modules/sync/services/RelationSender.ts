@@ -9,7 +9,18 @@ interface RelationRequest extends RelationWrite {
   operation: 'create' | 'delete';
 }
 
-/** Sends links and unlinks. `outstanding_operation` is a relation's outbox. */
+// An unlink made while the creation was in flight stays pending.
+const ACKNOWLEDGEMENT_SQL = {
+  create: `
+    UPDATE relations SET is_outstanding = 0, failure = NULL, pending_operation = nullif(pending_operation, 'create')
+    WHERE local_id = ?`,
+  delete: 'DELETE FROM relations WHERE local_id = ?',
+};
+
+const STORE_REJECTION_SQL =
+  'UPDATE relations SET is_outstanding = 0, failure = ? WHERE local_id = ? AND pending_operation = ?';
+
+/** Sends links and unlinks. Both are idempotent by id, and the server never revives a deleted id. */
 export class RelationSender implements Sender {
   constructor(private readonly context: ServiceContext) {}
 
@@ -25,7 +36,7 @@ export class RelationSender implements Sender {
   }
 
   async send(relationId: string, signal: AbortSignal): Promise<SendOutcome> {
-    const request = await this.storeRequest(relationId);
+    const request = await this.markOutstanding(relationId);
     if (request === null) return 'skipped';
 
     const { operation, ...write } = request;
@@ -34,47 +45,30 @@ export class RelationSender implements Sender {
       else await this.context.api.deleteRelation(relationId, signal);
     } catch (error) {
       if (!(error instanceof ApiError && error.kind === 'rejected')) throw error;
-      await this.update('outstanding_operation = NULL, failure = ?', [
-        JSON.stringify(toSyncFailure(error)),
-        relationId,
-      ]);
+      await this.write(STORE_REJECTION_SQL, [JSON.stringify(toSyncFailure(error)), relationId, operation]);
       return 'failed';
     }
-
-    if (operation === 'delete') {
-      await this.context.database.transact((transaction) =>
-        transaction.run('DELETE FROM relations WHERE local_id = ?', [relationId]),
-      );
-      return 'sent';
-    }
-    // If the user has unlinked the relation since its creation was first sent, the unlink follows.
-    await this.update(
-      "outstanding_operation = NULL, failure = NULL, pending_operation = nullif(pending_operation, 'create')",
-      [relationId],
-    );
-    return (await this.send(relationId, signal)) === 'failed' ? 'failed' : 'sent';
+    await this.write(ACKNOWLEDGEMENT_SQL[operation], [relationId]);
+    return 'sent';
   }
 
   markFailed(relationId: string, failure: SyncFailure): Promise<void> {
-    return this.update('failure = ?', [JSON.stringify(failure), relationId]);
+    return this.write('UPDATE relations SET failure = ? WHERE local_id = ?', [JSON.stringify(failure), relationId]);
   }
 
-  private storeRequest(relationId: string): Promise<RelationRequest | null> {
+  /** Records that the server may receive the pending operation, and returns its request. */
+  private markOutstanding(relationId: string): Promise<RelationRequest | null> {
     return this.context.database.transact((transaction) =>
       transaction.getFirst<RelationRequest>(
-        `UPDATE relations SET outstanding_operation = coalesce(outstanding_operation, pending_operation)
-         WHERE local_id = ? AND pending_operation IS NOT NULL
+        `UPDATE relations SET is_outstanding = 1 WHERE local_id = ? AND pending_operation IS NOT NULL
          RETURNING local_id AS localId, from_object_id AS fromObjectId, to_object_id AS toObjectId,
-           outstanding_operation AS operation`,
+           pending_operation AS operation`,
         [relationId],
       ),
     );
   }
 
-  /** The last of `params` is the relation's id. */
-  private async update(assignments: string, params: SqlValue[]): Promise<void> {
-    await this.context.database.transact((transaction) =>
-      transaction.run(`UPDATE relations SET ${assignments} WHERE local_id = ?`, params),
-    );
+  private async write(sql: string, params: SqlValue[]): Promise<void> {
+    await this.context.database.transact((transaction) => transaction.run(sql, params));
   }
 }

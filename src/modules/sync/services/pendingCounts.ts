@@ -9,7 +9,7 @@ export const PENDING_ITEMS_QUERY = `
   FROM objects WHERE pending_operation IS NOT NULL
   UNION ALL
   SELECT local_id, project_id, iif(pending_operation = 'create', 'link', 'unlink'), from_object_id,
-    to_object_id, failure, 0, outstanding_operation IS NOT NULL
+    to_object_id, failure, 0, is_outstanding
   FROM relations WHERE pending_operation IS NOT NULL
   UNION ALL
   SELECT local_id, project_id, 'photo', object_id, NULL, failure, 0, 0

@@ -81,7 +81,7 @@ const OBJECT_TABLES = `
     from_object_id TEXT NOT NULL,
     to_object_id TEXT NOT NULL,
     pending_operation TEXT,
-    outstanding_operation TEXT,
+    is_outstanding INTEGER NOT NULL DEFAULT 0,
     failure TEXT
   );
   CREATE INDEX relations_by_source ON relations (from_object_id);
