@@ -9,6 +9,7 @@ from uuid import UUID, uuid4
 from shapely import Point
 from shapely.geometry.base import BaseGeometry
 
+from caposaldo.projects.fields import Attributes
 from dev.server.town.shapes import list_lines
 from dev.server.town.streets import Street
 
@@ -17,7 +18,7 @@ from dev.server.town.streets import Street
 class Asset:
     layer_key: str
     geometry: BaseGeometry
-    attributes: dict[str, str | int | float | bool | None]
+    attributes: Attributes
     targets: list["Asset"] = field(default_factory=list)
     id: UUID = field(default_factory=uuid4)
 

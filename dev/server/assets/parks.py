@@ -5,6 +5,7 @@ from random import Random
 import shapely
 from shapely import Point
 
+from caposaldo.projects.fields import Attributes
 from dev.server.assets.inventory import Asset, assign_codes, generate_date
 from dev.server.town.layout import Park, TownLayout
 
@@ -18,7 +19,11 @@ def generate_parks(layout: TownLayout, random: Random) -> list[Asset]:
     paths: list[Asset] = []
     trees: list[Asset] = []
     for park in layout.parks:
-        attributes = {"nome": park.name, "sfalci": random.choice([6, 8, 12]), "irrigata": random.random() < 0.5}
+        attributes: Attributes = {
+            "nome": park.name,
+            "sfalci": random.choice([6, 8, 12]),
+            "irrigata": random.random() < 0.5,
+        }
         area = Asset("aree_verdi", park.area, attributes)
         areas.append(area)
         paths += [Asset("vialetti", path, {"larghezza": random.choice([1.5, 2, 2.5])}, [area]) for path in park.paths]
@@ -41,7 +46,7 @@ def _locate_trees(park: Park, random: Random) -> list[Point]:
 
 def _build_tree(position: Point, area: Asset, random: Random) -> Asset:
     height = round(random.uniform(4, 24), 1)
-    attributes = {
+    attributes: Attributes = {
         "specie": random.choice(_SPECIES),
         "altezza": height,
         "circonferenza": round(height * random.uniform(8, 13)),

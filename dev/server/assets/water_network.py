@@ -1,13 +1,14 @@
-"""Mains along the streets, with a valve at the start of each and hydrants beside them."""
+"""Mains along the streets, with a valve at the start of each and a hydrant near its middle."""
 
 from random import Random
 
 from shapely import LineString, Point
 from shapely.ops import substring
 
+from caposaldo.projects.fields import Attributes
 from dev.server.assets.inventory import Asset, assign_codes, clip_streets, generate_date
 from dev.server.town.layout import TownLayout
-from dev.server.town.shapes import get_offset_point, snap_line_ends
+from dev.server.town.shapes import offset_line, snap_line_ends
 from dev.server.town.streets import Street
 
 _MAIN_LENGTH_METERS = 150
@@ -18,7 +19,7 @@ def generate_water_network(layout: TownLayout, random: Random) -> list[Asset]:
     routes: list[LineString] = []
     mains: list[Asset] = []
     for street in clip_streets(layout.streets, 640):
-        route = snap_line_ends(street.line.offset_curve(street.width / 2 + 1).simplify(0.7), routes, 12)
+        route = snap_line_ends(offset_line(street.line, street.width / 2 + 1), routes, 12)
         routes.append(route)
         mains += _build_mains(street, route, random)
     valves = [_build_valve(main, random) for main in mains if random.random() < 0.7]
@@ -39,7 +40,7 @@ def generate_water_network(layout: TownLayout, random: Random) -> list[Asset]:
 
 
 def _build_mains(street: Street, route: LineString, random: Random) -> list[Asset]:
-    attributes = {
+    attributes: Attributes = {
         "via": street.name,
         "materiale": random.choice(["ghisa", "acciaio", "pead", "pvc"]),
         "diametro": random.choice([63, 80, 100] if street.street_class == "residential" else [150, 200, 250]),
@@ -53,7 +54,7 @@ def _build_mains(street: Street, route: LineString, random: Random) -> list[Asse
 
 
 def _build_valve(main: Asset, random: Random) -> Asset:
-    attributes = {
+    attributes: Attributes = {
         "tipo": random.choices(["saracinesca", "farfalla", "sfiato", "scarico"], [7, 2, 1, 1])[0],
         "diametro": main.attributes["diametro"],
         "aperta": random.random() < 0.93,
@@ -63,7 +64,7 @@ def _build_valve(main: Asset, random: Random) -> Asset:
 
 
 def _build_hydrant(main: Asset, random: Random) -> Asset:
-    attributes = {
+    attributes: Attributes = {
         "tipo": random.choices(["soprasuolo", "sottosuolo", "parete"], [6, 3, 1])[0],
         "pressione": round(random.uniform(2.8, 6.4), 1),
         "attacchi": random.choice([1, 2, 2, 3]),
@@ -71,5 +72,5 @@ def _build_hydrant(main: Asset, random: Random) -> Asset:
         "accessibile": random.random() < 0.9,
         "note": random.choice(_HYDRANT_NOTES),
     }
-    position = get_offset_point(main.geometry, main.geometry.length * random.uniform(0.4, 0.6), 0.8)
+    position = main.geometry.interpolate(random.uniform(0.4, 0.6), normalized=True)
     return Asset("idranti", position, attributes, [main])

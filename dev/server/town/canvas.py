@@ -7,7 +7,7 @@ import aggdraw
 import numpy as np
 import shapely
 from PIL import Image
-from shapely import LineString, Polygon
+from shapely import LineString, MultiPolygon, Polygon
 from shapely.geometry.base import BaseGeometry
 
 from dev.server.town.coordinates import (
@@ -57,10 +57,12 @@ class Canvas:
         self.grid = grid
         self._draw = aggdraw.Draw("RGB", grid.size, background_color)
 
-    def fill_polygons(self, polygons: Iterable[Polygon], color: str, outline_color: str | None = None) -> None:
+    def fill_polygons(
+        self, polygons: Iterable[Polygon | MultiPolygon], color: str, outline_color: str | None = None
+    ) -> None:
         brush = aggdraw.Brush(color)
         pen = aggdraw.Pen(outline_color or color, 0.7)
-        for polygon in self.grid.convert_to_pixels(polygons):
+        for polygon in self.grid.convert_to_pixels(shapely.get_parts(list(polygons))):
             self._draw.polygon(shapely.get_coordinates(shapely.get_exterior_ring(polygon)).ravel().tolist(), pen, brush)
 
     def stroke_lines(self, lines: Iterable[LineString], color: str, width_pixels: float) -> None:

@@ -14,6 +14,7 @@ from dev.server.town.shapes import (
     list_lines,
     list_polygons,
     move_point,
+    offset_line,
     subdivide_polygons,
 )
 from dev.server.town.streets import RIVER, Street
@@ -65,7 +66,7 @@ def generate_countryside(streets: list[Street], blocks: list[Polygon], random: R
         fields=fields,
         tracks=tracks,
         streams=streams,
-        roads=[*_build_valley_roads(streets[0].line), *[stream.offset_curve(190) for stream in streams]],
+        roads=[*_build_valley_roads(streets[0].line), *[offset_line(stream, 190) for stream in streams]],
         villages=[build_irregular_circle((c.x, c.y), random.uniform(200, 420), random) for c in village_centers],
         village_names=list(zip(_VILLAGE_NAMES, village_centers, strict=False)),
     )

@@ -5,7 +5,7 @@ from functools import cache
 
 import font_roboto
 from PIL import Image, ImageDraw, ImageFilter, ImageFont
-from shapely import LineString, MultiLineString, Point, box, intersects
+from shapely import GeometryCollection, LineString, Point, box, intersects
 from shapely.geometry.base import BaseGeometry
 from shapely.ops import substring
 
@@ -33,7 +33,7 @@ class LabelPainter:
 
     def paint_along_line(self, text: str, line: LineString, font_size: float, color: str) -> None:
         width = _measure_text(text, font_size)
-        lines = MultiLineString(self._grid.convert_to_pixels([line]))
+        lines = GeometryCollection(self._grid.convert_to_pixels([line]))
         for path in list_lines(lines.intersection(box(0, 0, *self._image.size))):
             label_count = max(1, round(path.length / _REPEAT_DISTANCE_PIXELS))
             section_length = path.length / label_count
@@ -42,7 +42,9 @@ class LabelPainter:
             for index in range(label_count):
                 for fraction in (0.5, 0.25, 0.75, 0.1, 0.9):
                     start = index * section_length + (section_length - width) * fraction
-                    if self._paint_if_free(text, substring(path, start, start + width), font_size, color):
+                    if self._paint_if_free(
+                        text, LineString(substring(path, start, start + width).coords), font_size, color
+                    ):
                         break
 
     def _paint_if_free(self, text: str, baseline: LineString, font_size: float, color: str) -> bool:
@@ -53,7 +55,8 @@ class LabelPainter:
             return False
         self._occupied_areas.append(area)
 
-        bounds = [round(bound) for bound in area.buffer(3).bounds]
+        left, top, right, bottom = map(round, area.buffer(3).bounds)
+        bounds = left, top, right, bottom
         mask = _render_text_mask(text, baseline if start[0] <= end[0] else baseline.reverse(), font_size, bounds)
         halo = mask.filter(ImageFilter.GaussianBlur(1.1)).point(lambda level: min(215, level * 6))
         self._image.paste(_HALO_COLOR, bounds, halo)
@@ -61,7 +64,9 @@ class LabelPainter:
         return True
 
 
-def _render_text_mask(text: str, baseline: LineString, font_size: float, bounds: list[int]) -> Image.Image:
+def _render_text_mask(
+    text: str, baseline: LineString, font_size: float, bounds: tuple[int, int, int, int]
+) -> Image.Image:
     left, top, right, bottom = bounds
     mask = Image.new("L", ((right - left) * _SUPERSAMPLING, (bottom - top) * _SUPERSAMPLING))
     distance = 0.0

@@ -27,7 +27,7 @@ def build_curve(control_points: Sequence[Coordinate], iteration_count: int = 3) 
 def build_irregular_circle(center: Coordinate, radius: float, random: Random, vertex_count: int = 11) -> Polygon:
     angles = [math.tau * index / vertex_count for index in range(vertex_count)]
     points = [move_point(center, angle, radius * random.uniform(0.55, 1.25)) for angle in angles]
-    return Polygon(build_curve([*points, points[0]], iteration_count=2).coords).buffer(0)
+    return Polygon(build_curve([*points, points[0]], iteration_count=2).coords)
 
 
 def move_point(origin: Coordinate, angle: float, distance: float) -> Coordinate:
@@ -43,6 +43,11 @@ def get_line_angle(line: LineString, distance: float, window: float = 4) -> floa
 def get_offset_point(line: LineString, distance: float, left_offset: float) -> Point:
     point = line.interpolate(distance)
     return Point(move_point((point.x, point.y), get_line_angle(line, distance) + math.pi / 2, left_offset))
+
+
+def offset_line(line: LineString, left_offset: float) -> LineString:
+    """Return a parallel line with as few vertices as a survey would have."""
+    return max(list_lines(line.offset_curve(left_offset).simplify(0.7)), key=lambda part: part.length)
 
 
 def snap_line_ends(line: LineString, targets: Sequence[LineString], tolerance: float) -> LineString:

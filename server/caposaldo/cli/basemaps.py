@@ -20,4 +20,4 @@ def import_basemap_file(
     with open_session() as session, show_progress("Importing tiles") as report_progress:
         tile_counts = import_basemap(session, get_project(session, project_id), path, report_progress)
     print_table(["Zoom", "Tiles"], sorted(tile_counts.items()))
-    print_line(f"Imported {tile_counts.total()} tiles into {project_id}.")
+    print_line(f"Tiles: {tile_counts.total()} imported.")

@@ -41,6 +41,8 @@ def run_command(arguments: Sequence[str]) -> int:
         print_error(error.reason)
     except (DBAPIError, psycopg.Error) as error:
         print_error(describe_database_error(error))
+    except UnicodeEncodeError as error:
+        print_error(f"{error.object!r} is not valid {error.encoding} text; check the terminal's encoding")
     except OSError as error:
         print_error(f"{error.filename}: {error.strerror}" if error.filename else str(error))
     return 1
@@ -56,7 +58,7 @@ def describe_database_error(error: DBAPIError | psycopg.Error) -> str:
 
 def _create_app(first_argument: str) -> typer.Typer:
     """Import only the group that is being run, because the GIS libraries of the others are slow to load."""
-    app = typer.Typer(help="Office administration of Caposaldo.", add_completion=False)
+    app = typer.Typer(help="Office administration of Caposaldo.", add_completion=False, pretty_exceptions_enable=False)
     for group in [first_argument] if first_argument in _MODULE_BY_GROUP else _MODULE_BY_GROUP:
         app.add_typer(import_module(f"caposaldo.cli.{_MODULE_BY_GROUP[group]}").app, name=group)
     return app

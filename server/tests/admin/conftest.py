@@ -1,0 +1,25 @@
+import shlex
+from typing import NamedTuple
+
+import pytest
+
+from caposaldo.cli.main import run_command
+
+
+class CommandResult(NamedTuple):
+    status: int
+    output: str
+    error: str
+
+
+@pytest.fixture
+def run_cli(session, database_url, monkeypatch, capsys):
+    monkeypatch.setenv("DATABASE_URL", database_url)
+
+    def run_cli(command_line):
+        session.commit()
+        status = run_command(shlex.split(command_line))
+        session.expire_all()
+        return CommandResult(status, *capsys.readouterr())
+
+    return run_cli
