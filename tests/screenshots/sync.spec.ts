@@ -2,8 +2,8 @@ import { openEditForm } from '../support/browser/formFlows';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
 import { expect, test } from '../support/browser/screenshotTest';
 import { addHydrant, editPressure, openSyncTab, openTab, syncNow } from '../support/browser/syncFlows';
+import { copyDemoTiles } from '../support/server/demoTown';
 import { updateServerObject } from '../support/server/TestProject';
-import { queryDatabase } from '../support/server/testServer';
 
 const POSITIONS = [
   [11.0995, 46.05],
@@ -12,15 +12,6 @@ const POSITIONS = [
   [11.1, 46.0496],
   [11.0995, 46.0504],
 ];
-
-/** The test project lies inside the demo town, so it can show the same streets. */
-async function copyDemoTiles(project) {
-  await queryDatabase(
-    `UPDATE tile SET content = demo.content FROM tile AS demo
-     WHERE tile.project_id = $1 AND demo.project_id = 'rete-idrica' AND (tile.zoom, tile.x, tile.y) = (demo.zoom, demo.x, demo.y)`,
-    [project.id],
-  );
-}
 
 test('sync runs', async ({ phone, page, project, capture }) => {
   await signInAndOpenProject(phone, project.operator.email, project.name);

@@ -62,3 +62,11 @@ export async function linkNearbyObject(phone: Phone, title: string): Promise<voi
   await phone.tapButton(phone.t('relations.picker.confirm'));
   await expect(phone.getButton(phone.t('relations.unlink', { title }))).toBeVisible();
 }
+
+/** Opens a camera that never returns, as when the system is about to end the app behind it. */
+export async function suspendInCamera(phone: Phone): Promise<void> {
+  await phone.setDevice({ cameraState: 'suspended' });
+  await phone.tapButton(phone.t('photos.origin.camera'));
+  await expect(phone.getButton(phone.t('photos.origin.gallery'))).toBeDisabled();
+  await phone.page.evaluate(() => window.previewControl.waitForIdleStorage());
+}

@@ -13,6 +13,6 @@ export default {
   rejection: {
     duplicateLink: 'Questi oggetti sono già collegati.',
     selfLink: 'Un oggetto non può essere collegato a sé stesso.',
-    layerNotAllowed: 'Gli oggetti di questo layer non si possono collegare qui.',
+    layerNotAllowed: 'Gli oggetti di questo livello non si possono collegare qui.',
   },
 };
