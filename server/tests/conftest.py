@@ -71,7 +71,7 @@ def create_client(app, settings, running_client, session):
         # All requests share one event loop, as in a server process.
         client.portal = running_client.portal
         if user is not None:
-            client.headers["Authorization"] = f"Bearer {create_session_token(user.id, settings.session_secret)}"
+            client.headers["Authorization"] = f"Bearer {create_session_token(user, settings.session_secret)}"
         return client
 
     return create_client

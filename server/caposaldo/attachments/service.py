@@ -1,9 +1,8 @@
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import any_
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
 from caposaldo.attachments.images import decode_image
 from caposaldo.attachments.models import Attachment
@@ -57,7 +56,7 @@ def find_missing_attachment_ids(session: Session, project_id: str, attachment_id
     """Return the ids that have not been uploaded. Raise if one belongs to another project."""
     if not attachment_ids:
         return []
-    statement = select(Attachment.id, Attachment.project_id).where(Attachment.id == any_(attachment_ids))
+    statement = select(Attachment.id, Attachment.project_id).where(col(Attachment.id).in_(attachment_ids))
     project_ids = dict(session.exec(statement).all())
     for attachment_id, owner_project_id in project_ids.items():
         if owner_project_id != project_id:

@@ -29,7 +29,7 @@ def refresh_session(user: CurrentUser, session: SessionDep, settings: SettingsDe
 
 def _build_session_response(session: Session, user: User, settings: ApiSettings) -> SessionResponse:
     return SessionResponse(
-        token=create_session_token(user.id, settings.session_secret),
+        token=create_session_token(user, settings.session_secret),
         user=UserResponse.model_validate(user),
         organization_name=session.get_one(Organization, user.organization_id).name,
         server_time=get_current_time(),

@@ -1,9 +1,8 @@
-from uuid import UUID
-
 from sqlmodel import Session, select
 
 from caposaldo.auth.google import GoogleIdentity
 from caposaldo.auth.models import User
+from caposaldo.auth.tokens import SessionClaims
 from caposaldo.core.database import get_current_time
 from caposaldo.core.errors import CodedError
 
@@ -24,11 +23,13 @@ def authenticate_identity(session: Session, identity: GoogleIdentity) -> User:
     return user
 
 
-def get_licensed_user(session: Session, user_id: UUID) -> User:
-    user = session.get(User, user_id)
+def get_licensed_user(session: Session, claims: SessionClaims) -> User:
+    user = session.get(User, claims.user_id)
     if user is None:
-        raise CodedError("licence", cause="the account is unknown", email=None, userId=str(user_id))
+        raise CodedError("licence", cause="the account is unknown", email=None, userId=str(claims.user_id))
     _require_licence(user)
+    if user.google_subject != claims.google_subject:
+        raise CodedError("unauthenticated", cause="the session token was issued to an earlier owner of the address")
     return user
 
 

@@ -1,11 +1,13 @@
 """Session tokens. A token only names the user; access is checked in the database on every request."""
 
 from datetime import timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
 
+from caposaldo.auth.models import User
 from caposaldo.core.database import get_current_time
 from caposaldo.core.errors import CodedError
 
@@ -13,18 +15,22 @@ ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=30)
 
 
-def create_session_token(user_id: UUID, secret: SecretStr) -> str:
-    claims = {"sub": str(user_id), "exp": get_current_time() + SESSION_LIFETIME}
+class SessionClaims(NamedTuple):
+    user_id: UUID
+    google_subject: str | None
+
+
+def create_session_token(user: User, secret: SecretStr) -> str:
+    claims = {"sub": str(user.id), "google_sub": user.google_subject, "exp": get_current_time() + SESSION_LIFETIME}
     return jwt.encode(claims, _load_key(secret), ALGORITHM)
 
 
-def decode_session_token(token: str, secret: SecretStr) -> UUID:
-    """Return the id of the user to whom `token` was issued."""
+def decode_session_token(token: str, secret: SecretStr) -> SessionClaims:
     try:
         claims = jwt.decode(token, _load_key(secret), [ALGORITHM], options={"require": ["sub", "exp"]})
     except jwt.InvalidTokenError:
         raise CodedError("unauthenticated", cause="the session token is invalid or expired") from None
-    return UUID(claims["sub"])
+    return SessionClaims(UUID(claims["sub"]), claims.get("google_sub"))
 
 
 def _load_key(secret: SecretStr) -> jwt.Key:

@@ -1,0 +1,100 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+
+from caposaldo.core.limits import MAX_ATTACHMENT_BYTES
+from tests.support.api import build_image, build_write, create_id, push_write, upload_photo
+
+
+def download_thumbnail(client, attachment_id):
+    return Image.open(BytesIO(client.get(f"/attachments/{attachment_id}", params={"size": "thumbnail"}).content))
+
+
+def pad_image(size_bytes):
+    return build_image().ljust(size_bytes, b"\0")
+
+
+@pytest.mark.parametrize(("image_format", "mime_type"), [("JPEG", "image/jpeg"), ("PNG", "image/png")])
+def test_photo_downloads_byte_for_byte(image_format, mime_type, operator_client):
+    content = build_image(image_format=image_format)
+    attachment_id = upload_photo(operator_client, content).json()["localId"]
+
+    response = operator_client.get(f"/attachments/{attachment_id}")
+
+    assert (response.content, response.headers["Content-Type"]) == (content, mime_type)
+
+
+def test_thumbnail_is_reduced_and_upright(operator_client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    attachment_id = upload_photo(operator_client, build_image((1600, 1200), exif=exif)).json()["localId"]
+
+    assert download_thumbnail(operator_client, attachment_id).size == (300, 400)
+
+
+def test_repeated_upload_returns_the_same_key(operator_client):
+    first_body = upload_photo(operator_client).json()
+
+    assert upload_photo(operator_client, localId=first_body["localId"]).json() == first_body
+
+
+def test_repeated_upload_replaces_a_lost_file(operator_client, storage):
+    body = upload_photo(operator_client).json()
+    storage.delete_file(body["remoteKey"])
+    assert operator_client.get(f"/attachments/{body['localId']}").status_code == 404
+
+    upload_photo(operator_client, localId=body["localId"])
+
+    assert operator_client.get(f"/attachments/{body['localId']}").content == build_image()
+
+
+def test_other_content_cannot_replace_a_photo(operator_client):
+    attachment_id = upload_photo(operator_client).json()["localId"]
+
+    response = upload_photo(operator_client, build_image(color="red"), localId=attachment_id)
+
+    assert response.json()["code"] == "checksumMismatch"
+    assert operator_client.get(f"/attachments/{attachment_id}").content == build_image()
+
+
+def test_upload_with_a_wrong_checksum_is_rejected(operator_client):
+    assert upload_photo(operator_client, sha256="0" * 64).json()["code"] == "checksumMismatch"
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"<html></html>", b"", build_image((640, 480))[:-2000], build_image(image_format="GIF")],
+    ids=["html", "empty", "truncated", "gif"],
+)
+def test_file_that_is_not_a_photo_returns_422(content, operator_client):
+    response = upload_photo(operator_client, content)
+
+    assert (response.status_code, response.json()["code"]) == (422, "invalidImage")
+
+
+def test_small_file_with_too_many_pixels_is_rejected(operator_client):
+    content = BytesIO()
+    Image.new("1", (8000, 8000)).save(content, "PNG")
+
+    assert upload_photo(operator_client, content.getvalue()).json()["code"] == "imageTooLarge"
+
+
+def test_photo_at_the_size_limit_is_accepted(operator_client):
+    assert upload_photo(operator_client, pad_image(MAX_ATTACHMENT_BYTES)).status_code == 200
+
+
+@pytest.mark.parametrize("excess_bytes", [1, 1_000_000])
+def test_photo_over_the_size_limit_returns_413(excess_bytes, operator_client):
+    response = upload_photo(operator_client, pad_image(MAX_ATTACHMENT_BYTES + excess_bytes))
+
+    assert (response.status_code, response.json()["code"]) == (413, "attachmentTooLarge")
+
+
+def test_object_write_names_the_photos_that_the_server_lacks(operator_client, hydrants):
+    uploaded_id = upload_photo(operator_client).json()["localId"]
+    missing_id = create_id()
+
+    response = push_write(operator_client, build_write(hydrants, attachmentIds=[uploaded_id, missing_id]))
+
+    assert response.json()["missingAttachmentIds"] == [missing_id]
