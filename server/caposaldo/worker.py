@@ -1,5 +1,8 @@
 """Production entry of the background jobs: `celery --app caposaldo.worker worker --beat`."""
 
+import sys
+
+from caposaldo.core.errors import InputError
 from caposaldo.core.settings import StorageSettings, load_settings
 from caposaldo.jobs.celery_app import create_celery_app
 from caposaldo.mail.smtp import MailSettings, SmtpMailer
@@ -9,5 +12,9 @@ class WorkerSettings(StorageSettings, MailSettings):
     broker_url: str
 
 
-_settings = load_settings(WorkerSettings)
+try:
+    _settings = load_settings(WorkerSettings)
+except InputError as error:
+    sys.exit(error.reason)
+
 app = create_celery_app(_settings, SmtpMailer(_settings), _settings.broker_url)
