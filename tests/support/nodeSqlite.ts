@@ -3,7 +3,7 @@ import Database from 'better-sqlite3';
 import type { SqliteConnection, SqlValue } from '../../src/platform/types';
 
 /** better-sqlite3 binds numbered parameters (`?1`) from an object, where expo-sqlite takes an array. */
-function getBindings(sql: string, params: SqlValue[]) {
+export function getBindings(sql: string, params: SqlValue[]) {
   return /\?\d/.test(sql) ? Object.fromEntries(params.map((value, index) => [index + 1, value])) : params;
 }
 
