@@ -1,10 +1,10 @@
 """Removes photos that were uploaded but never attached to an object."""
 
-from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import exists, func, text, union_all
+from sqlalchemy import any_, exists, func, union_all
 from sqlmodel import Session, col, select
+from sqlmodel.sql.expression import SelectOfScalar
 
 from caposaldo.attachments.models import Attachment
 from caposaldo.core.database import get_current_time
@@ -16,11 +16,10 @@ UNREFERENCED_UPLOAD_LIFETIME = timedelta(days=30)
 
 def remove_unreferenced_uploads(session: Session, storage: MediaStorage) -> None:
     """Delete the old uploads that no version of any object lists. Commits."""
-    if not _list_expired_uploads(session):
-        return
-    # Object writes wait until the commit, so none can start to reference an upload that is being deleted.
-    session.connection().execute(text("SET LOCAL lock_timeout = '2s'; LOCK TABLE feature_object IN SHARE MODE"))
-    attachments = _list_expired_uploads(session)
+    query = _build_expired_upload_query()
+    # An object write locks the uploads that it lists. The second query sees the writes that committed meanwhile.
+    locked_ids = [attachment.id for attachment in session.exec(query.with_for_update(of=Attachment, skip_locked=True))]
+    attachments = session.exec(query.where(Attachment.id == any_(locked_ids))).all() if locked_ids else []
     for attachment in attachments:
         session.delete(attachment)
     session.commit()
@@ -30,10 +29,10 @@ def remove_unreferenced_uploads(session: Session, storage: MediaStorage) -> None
         storage.delete_file(attachment.thumbnail_storage_key)
 
 
-def _list_expired_uploads(session: Session) -> Sequence[Attachment]:
+def _build_expired_upload_query() -> SelectOfScalar[Attachment]:
     references = union_all(
         select(func.unnest(FeatureObject.attachment_ids).label("id")),
         select(func.unnest(ObjectRevision.attachment_ids).label("id")),
     ).subquery()
     is_old = col(Attachment.created_at) < get_current_time() - UNREFERENCED_UPLOAD_LIFETIME
-    return session.exec(select(Attachment).where(is_old, ~exists().where(references.c.id == Attachment.id))).all()
+    return select(Attachment).where(is_old, ~exists().where(references.c.id == Attachment.id))
