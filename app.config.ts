@@ -25,6 +25,7 @@ const config: ExpoConfig = {
   locales: { en: './assets/locales/en.json', it: './assets/locales/it.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isDevelopmentBuild },
@@ -32,6 +33,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     // A restored outbox would be sent a second time, from another device.
     allowBackup: false,
     adaptiveIcon: {
