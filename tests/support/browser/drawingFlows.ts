@@ -60,4 +60,5 @@ export async function walkTrack(phone: Phone, ...positions: Position[]): Promise
     await phone.setGpsFix(position);
     await expect(getReadout(phone)).not.toHaveText(previousText);
   }
+  await phone.waitUntilSettled();
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
+import { spacing } from '../../../config/theme';
 import ListRow from './ListRow';
 import Touchable from './Touchable';
 
@@ -22,12 +23,19 @@ export default function SwitchRow({ value, onChange, ...rowProps }: SwitchRowPro
   );
 
   return (
-    <Touchable role="switch" aria-label={rowProps.title} aria-checked={value} onPress={() => onChange(!value)}>
+    <Touchable
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={value}
+      style={styles.row}
+      onPress={() => onChange(!value)}
+    >
       <ListRow {...rowProps} trailing={indicator} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
   indicator: { pointerEvents: 'none' },
 });

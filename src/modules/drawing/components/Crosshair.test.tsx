@@ -27,8 +27,19 @@ test('the crosshair near an object shows a cue and ticks', async () => {
 
   await moveCamera(buildPosition(52, 51));
 
-  expect(await screen.findByText('Snaps to vertex')).toBeOnTheScreen();
+  expect(await screen.findByText('On vertex')).toBeOnTheScreen();
   expect(selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the crosshair shows no cue while it rests on a GPS vertex', async () => {
+  const app = await renderNearHydrant();
+  await moveCamera(buildPosition(52, 51));
+  await screen.findByText('On vertex');
+  await emitFix(app, 52, 51);
+
+  await pressButton('Add GPS vertex');
+
+  expect(screen.queryByText('On vertex')).toBeNull();
 });
 
 test('a tap near an object takes its exact coordinates', async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { colors, radius, spacing } from '../../../config/theme';
+import { colors, radius, shadows, spacing } from '../../../config/theme';
 import { AppText } from '../../common/components';
 import { useCrosshairSnapTarget } from '../hooks/useCrosshairSnapTarget';
 import type { DrawingViewProps } from '../types/drawingController';
@@ -28,13 +28,13 @@ export default function Crosshair(props: DrawingViewProps) {
   return (
     <View testID="crosshair" style={styles.frame}>
       <Svg width={SIZE} height={SIZE} fill="none" strokeLinecap="round">
-        <Reticle color={colors.card} strokeWidth={5} />
-        <Reticle color={color} strokeWidth={2} />
+        <Reticle color={colors.card} strokeWidth={5} hasRing={!snapTarget} />
+        <Reticle color={color} strokeWidth={2} hasRing={!snapTarget} />
         <Circle cx={SIZE / 2} cy={SIZE / 2} r={2} fill={color} stroke={colors.card} />
       </Svg>
       {snapTarget && (
         <View style={styles.label}>
-          <AppText variant="captionStrong" color={colors.onAccent}>
+          <AppText variant="captionStrong" color={colors.snap}>
             {t(`drawing.snap.${snapTarget.kind}`)}
           </AppText>
         </View>
@@ -43,10 +43,17 @@ export default function Crosshair(props: DrawingViewProps) {
   );
 }
 
-function Reticle({ color, strokeWidth }: { color: string; strokeWidth: number }) {
+interface ReticleProps {
+  color: string;
+  strokeWidth: number;
+  /** False while the marker of a snap target takes the ring's place. */
+  hasRing: boolean;
+}
+
+function Reticle({ color, strokeWidth, hasRing }: ReticleProps) {
   return (
     <G stroke={color} strokeWidth={strokeWidth}>
-      <Circle cx={SIZE / 2} cy={SIZE / 2} r={RING_RADIUS} />
+      {hasRing && <Circle cx={SIZE / 2} cy={SIZE / 2} r={RING_RADIUS} />}
       <Path d={TICKS_PATH} />
     </G>
   );
@@ -59,8 +66,9 @@ const styles = StyleSheet.create({
     bottom: '50%',
     marginBottom: SIZE / 2 + spacing.xs,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xs / 2,
     borderRadius: radius.pill,
-    backgroundColor: colors.snap,
+    backgroundColor: colors.card,
+    ...shadows.floating,
   },
 });

@@ -27,6 +27,7 @@ export default function GpsVertexButton({ controller, label }: GpsVertexButtonPr
 
   return (
     <Button
+      isCompact
       variant="tonal"
       icon="gps-fixed"
       label={label}

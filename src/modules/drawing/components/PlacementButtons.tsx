@@ -18,6 +18,7 @@ export default function PlacementButtons({ controller, session }: DrawingViewPro
     return (
       <ButtonRow>
         <Button
+          isCompact
           variant="tonal"
           icon="pause"
           label={t('drawing.recording.pause')}
@@ -29,7 +30,7 @@ export default function PlacementButtons({ controller, session }: DrawingViewPro
   }
   if (tool === 'edit' && !selectedVertex) {
     const label = t('drawing.actions.selectNearestVertex');
-    return <Button variant="tonal" icon="adjust" label={label} onPress={controller.selectNearestVertex} />;
+    return <Button isCompact variant="tonal" icon="adjust" label={label} onPress={controller.selectNearestVertex} />;
   }
 
   const getLabels = (): [crosshair: string, gps: string] => {
@@ -45,6 +46,7 @@ export default function PlacementButtons({ controller, session }: DrawingViewPro
   return (
     <ButtonRow>
       <Button
+        isCompact
         variant="tonal"
         icon={isAppending ? 'add' : 'center-focus-strong'}
         label={crosshairLabel}
@@ -52,6 +54,7 @@ export default function PlacementButtons({ controller, session }: DrawingViewPro
       />
       {isAppending && hasTrack ? (
         <Button
+          isCompact
           variant="tonal"
           icon="directions-walk"
           label={t('drawing.recording.resume')}

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { GeometryType } from '../../../types/domain';
 import { computeArea, computeLength, computePerimeter } from '../../../utils/geodesy';
 import { useFormat } from '../../common/hooks/useFormat';
-import { listPositions } from '../rules/sketchGeometry';
+import { MIN_VERTEX_COUNTS } from '../rules/geometryValidation';
+import { isSelfIntersecting, listPositions } from '../rules/sketchGeometry';
 import type { Sketch } from '../types/drawingSession';
 import ReadoutText from './ReadoutText';
 
@@ -30,10 +31,7 @@ function SketchReadout({ geometryType, rings, selectedVertex }: SketchReadoutPro
   }
 
   const positions = listPositions(vertices);
-  const measurement =
-    geometryType === 'line'
-      ? format.formatLength(computeLength(positions))
-      : format.formatArea(Math.max(0, computeArea(rings.map(listPositions))));
+  const hasArea = geometryType === 'polygon' && positions.length >= MIN_VERTEX_COUNTS.polygon;
 
   const describeVertices = (): string => {
     if (selectedVertex) {
@@ -41,11 +39,17 @@ function SketchReadout({ geometryType, rings, selectedVertex }: SketchReadoutPro
       return t('drawing.readout.selectedVertex', { number: selectedVertex.vertexIndex + 1, total });
     }
     const vertexCount = t('drawing.readout.vertexCount', { count: rings.flat().length });
-    if (geometryType === 'line' || positions.length < 3) return vertexCount;
+    if (!hasArea) return vertexCount;
     const length = format.formatLength(computePerimeter(positions));
     return `${vertexCount} · ${t('drawing.readout.perimeter', { length })}`;
   };
 
+  if (isSelfIntersecting(geometryType, rings)) {
+    return <ReadoutText title={t('drawing.readout.noArea')} detail={describeVertices()} />;
+  }
+  const measurement = hasArea
+    ? format.formatArea(Math.max(0, computeArea(rings.map(listPositions))))
+    : format.formatLength(computeLength(positions));
   return <ReadoutText isMeasurement title={measurement} detail={describeVertices()} />;
 }
 

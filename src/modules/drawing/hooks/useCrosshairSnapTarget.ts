@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useAccountQuery, useAppStore } from '../../../store/hooks';
 import { getMainVertices, isPlacingByHand } from '../rules/sessionOperations';
-import type { SnapTarget } from '../rules/snapping';
+import { isOnCurrentVertex, type SnapTarget } from '../rules/snapping';
 import type { DrawingViewProps } from '../types/drawingController';
 import { useSnapSearch } from './useSnapSearch';
 
@@ -12,7 +12,8 @@ export function useCrosshairSnapTarget({ controller, session }: DrawingViewProps
   const camera = useStore(controller.cameraStore, (state) => state.throttledCamera);
   const isSnappingEnabled = useAppStore((state) => state.settings.isSnappingEnabled);
   const searchSnapTarget = useSnapSearch(controller);
-  const isEnabled = isSnappingEnabled && isPlacingByHand(session) && !controller.isAveraging;
+  const isEnabled =
+    isSnappingEnabled && isPlacingByHand(session) && camera !== null && !isOnCurrentVertex(session, camera);
 
   const { data } = useAccountQuery(
     ['snapTarget', camera, controller.editedObjectId, session.tool, getMainVertices(session).length],

@@ -4,14 +4,18 @@ import { useState } from 'react';
 
 import { useErrorMessage } from '../../common/hooks/useErrorMessage';
 import { showToast } from '../../common/toasts';
-import { findNearestItem, roundPosition } from '../../../utils/planarGeometry';
+import { computePlanarDistance, findNearestItem, roundPosition } from '../../../utils/planarGeometry';
 import { isPlacingByHand, placeVertex, selectTool } from '../rules/sessionOperations';
 import { completeSketch } from '../rules/sketchGeometry';
+import { isOnCurrentVertex } from '../rules/snapping';
 import { activateHandle, findTappedHandle, listVertexHandles, type VertexHandle } from '../rules/vertexHandles';
 import type { DrawingController, DrawingControllerOptions, DrawingRejection } from '../types/drawingController';
 import type { SessionUpdater, Vertex } from '../types/drawingSession';
 import { useCameraStore } from './useCameraStore';
 import { useSnapSearch } from './useSnapSearch';
+
+/** Each pan reloads the map's objects, so the map follows a track only when its end has moved this far. */
+const TRACK_FOLLOW_RADIUS_POINTS = 48;
 
 /** Turns map taps, the crosshair and GPS vertices into changes of a session, wherever that session is stored. */
 export function useDrawingController({ onFinish, onClose, ...options }: DrawingControllerOptions): DrawingController {
@@ -24,7 +28,7 @@ export function useDrawingController({ onFinish, onClose, ...options }: DrawingC
 
   const updateSession = (updater: SessionUpdater): void => {
     setRejection(null);
-    options.updateSession(updater);
+    options.updateSession((current) => ({ ...updater(current), isRecovered: false }));
   };
 
   const applyVertex = (vertex: Vertex): void => {
@@ -68,12 +72,18 @@ export function useDrawingController({ onFinish, onClose, ...options }: DrawingC
 
     placeAtCrosshair: () => {
       const { camera } = cameraStore.getState();
-      if (camera) void placeByHand(camera.center, camera.metersPerPoint);
+      if (!session || !camera) return;
+      if (isOnCurrentVertex(session, camera)) setRejection({ code: 'duplicateVertex' });
+      else void placeByHand(camera.center, camera.metersPerPoint);
     },
 
     placeGpsVertex: (vertex) => {
       applyVertex(vertex);
-      centerMap(vertex.position);
+      const { camera } = cameraStore.getState();
+      const offsetPoints = camera
+        ? computePlanarDistance(camera.center, vertex.position) / camera.metersPerPoint
+        : Infinity;
+      if (session?.tool !== 'record' || offsetPoints > TRACK_FOLLOW_RADIUS_POINTS) centerMap(vertex.position);
     },
 
     selectNearestVertex: () => {

@@ -53,6 +53,7 @@ export function useDrawingNotice({ controller, session }: DrawingViewProps): Dra
 
   if (controller.rejection) return describeRejection(controller.rejection);
   if (tool === 'record') return { tone: 'success', icon: 'directions-walk', message: t('drawing.notices.recording') };
+  if (session.isRecovered) return { tone: 'info', icon: 'restore', message: t('drawing.notices.trackRecovered') };
   if (hasCrossingEdges) return describeRejection({ code: 'selfIntersection' });
   if (hasDistantVertex && session.purpose !== 'measure') {
     return { tone: 'warning', icon: 'wrong-location', message: t('drawing.notices.outsideExtent') };

@@ -1,15 +1,12 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAccount, useAppStore } from '../../../store/hooks';
-import { showToast } from '../../common/toasts';
 import { readRecoveredTrack } from '../services/trackRecovery';
 import type { DrawingSession } from '../types/drawingSession';
 
 /** Reopens the track that was being walked when the process ended. Call it once, from the stack's first screen. */
 export function useTrackRecovery(): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { services } = useAccount();
   const resumeDrawing = useAppStore((state) => state.resumeDrawing);
@@ -28,7 +25,6 @@ export function useTrackRecovery(): void {
       const routes = [tabsRoute, workspaceRoute, ...otherRoutes.filter((route) => route.name !== 'Workspace')];
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
-    showToast('info', t('drawing.notices.trackRecovered'));
   });
 
   useEffect(() => {

@@ -1,12 +1,19 @@
 import type { Position } from 'geojson';
 
 import type { Geometry } from '../../../types/domain';
-import type { DrawingSession } from '../types/drawingSession';
-import { findNearestItem, listSegments, projectOntoSegment, roundPosition } from '../../../utils/planarGeometry';
-import { getMainVertices } from './sessionOperations';
+import type { DrawingCamera, DrawingSession } from '../types/drawingSession';
+import {
+  computePlanarDistance,
+  findNearestItem,
+  listSegments,
+  projectOntoSegment,
+  roundPosition,
+} from '../../../utils/planarGeometry';
+import { getMainVertices, getVertex } from './sessionOperations';
 import { listGeometryParts } from './sketchGeometry';
 
 const SNAP_RADIUS_POINTS = 16;
+const SAME_POSITION_POINTS = 2;
 /** Keeps a zoomed-out tap from jumping to another street, and bounds the query for candidates. */
 const MAX_SNAP_RADIUS_METERS = 30;
 
@@ -27,6 +34,12 @@ export function findSnapTarget(position: Position, geometries: Geometry[], radiu
     .flatMap(listSegments)
     .map((segment): SnapTarget => ({ kind: 'edge', position: roundPosition(projectOntoSegment(position, segment)) }));
   return findNearestItem(vertexTargets, position, radiusMeters) ?? findNearestItem(edgeTargets, position, radiusMeters);
+}
+
+/** Returns whether the crosshair is on the vertex that was just placed, where a cue would suggest that it had moved. */
+export function isOnCurrentVertex(session: DrawingSession, { center, metersPerPoint }: DrawingCamera): boolean {
+  const vertex = session.selectedVertex ? getVertex(session, session.selectedVertex) : getMainVertices(session).at(-1);
+  return vertex !== undefined && computePlanarDistance(center, vertex.position) < SAME_POSITION_POINTS * metersPerPoint;
 }
 
 /** Returns the first vertex once the drawing can return to it, so that a loop closes exactly. */

@@ -30,5 +30,7 @@ export async function replaceTrackRecord(
 /** Returns the session that held a track when the process ended, with recording paused, or null if there was none. */
 export async function readRecoveredTrack(recovery: RecoveryStore): Promise<DrawingSession | null> {
   const record = await recovery.get<TrackRecord>('track');
-  return record && { ...createDrawingSession(record.layer), rings: [record.vertices], hasTrack: true };
+  return (
+    record && { ...createDrawingSession(record.layer), rings: [record.vertices], hasTrack: true, isRecovered: true }
+  );
 }

@@ -35,6 +35,8 @@ export interface DrawingSession extends Sketch {
   history: Sketch[];
   /** Whether the `record` tool was used, in which case a recovery record covers the session. */
   hasTrack: boolean;
+  /** True from the recovery of a track until the user next changes it or the tool. */
+  isRecovered: boolean;
 }
 
 export type SessionUpdater = (session: DrawingSession) => DrawingSession;
