@@ -80,12 +80,10 @@ export class MapQueryService {
   /** Returns the objects that match the text, ignoring case and accents, with the nearest centre first. */
   async searchObjects(filter: ObjectFilter, search: ObjectSearch): Promise<NearbyObject[]> {
     const rows = await searchObjectRows(this.database, filter, search);
-    return rows
-      .map(toObjectSummary)
-      .map((object) => ({
-        ...object,
-        distanceMeters: computeDistance(search.origin, getGeometryCenter(object.geometry)),
-      }));
+    return rows.map(toObjectSummary).map((object) => ({
+      ...object,
+      distanceMeters: computeDistance(search.origin, getGeometryCenter(object.geometry)),
+    }));
   }
 
   /** Returns the number of objects by layer id. An empty layer has no entry. */

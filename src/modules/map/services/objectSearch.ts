@@ -8,6 +8,7 @@ import {
   buildCellSource,
   buildFilterCondition,
   buildLayerIdTable,
+  buildRowIdSource,
   buildSquaredDistance,
   buildUnsyncedSource,
   selectsOnlyUnsynced,
@@ -16,8 +17,10 @@ import {
 } from './objectSql';
 import { buildSql, joinConditions, selectRows, type SqlFragment } from './sqlFragment';
 
-/** A term with more matches is found sooner by reading outward from the origin. */
-const MAX_RARE_TERM_MATCHES = 2000;
+/** With more candidates, a page is found sooner by reading outward from the origin. */
+const MAX_CANDIDATES = 2000;
+/** A term with more matches costs more to intersect than it narrows the search. */
+const MAX_TERM_MATCHES = 20_000;
 const AREA_GROWTH_FACTOR = 6;
 
 export interface ObjectSearch {
@@ -31,23 +34,29 @@ function buildTermQuery(term: SqlFragment): SqlFragment {
   return buildSql`SELECT row_id FROM object_terms WHERE term >= ${term} AND term < ${term} || char(1114111)`;
 }
 
-/** Returns the source of the objects that have the rarest of `terms`, or null if every term is frequent. */
-async function findRareTermSource(
-  database: Database,
-  filter: ObjectFilter,
-  terms: string[],
-): Promise<SqlFragment | null> {
-  const [rarest] = await selectRows<{ term: string; matchCount: number }>(
+/** Returns the row ids of a superset of the objects that have `terms`, or null if the terms are too frequent. */
+async function findCandidateIds(database: Database, terms: string[]): Promise<number[] | null> {
+  const termCounts = await selectRows<{ term: string; matchCount: number }>(
     database,
     buildSql`
       SELECT typed.value AS term,
-        (SELECT count(*) FROM (${buildTermQuery(buildSql`typed.value`)} LIMIT ${MAX_RARE_TERM_MATCHES + 1})) AS matchCount
-      FROM json_each(${JSON.stringify(terms)}) AS typed ORDER BY matchCount LIMIT 1`,
+        (SELECT count(*) FROM (${buildTermQuery(buildSql`typed.value`)} LIMIT ${MAX_TERM_MATCHES + 1})) AS matchCount
+      FROM json_each(${JSON.stringify(terms)}) AS typed`,
   );
-  if (!rarest || rarest.matchCount > MAX_RARE_TERM_MATCHES) return null;
-  return buildSql`
-    (SELECT DISTINCT row_id FROM (${buildTermQuery(buildSql`${rarest.term}`)})) AS found CROSS JOIN objects AS o
-    ON o.row_id = found.row_id AND o.layer_id IN (SELECT value FROM ${buildLayerIdTable(filter.layers)})`;
+  const rareTerms = termCounts.filter(({ matchCount }) => matchCount <= MAX_CANDIDATES);
+  const usefulTerms =
+    rareTerms.length > 0 ? rareTerms : termCounts.filter(({ matchCount }) => matchCount <= MAX_TERM_MATCHES);
+  if (rareTerms.length === 0 && usefulTerms.length < 2) return null;
+
+  const intersection = usefulTerms
+    .map(({ term }) => buildTermQuery(buildSql`${term}`))
+    .reduce((first, second) => buildSql`${first} INTERSECT ${second}`);
+  const [{ rowIds }] = await selectRows<{ rowIds: string }>(
+    database,
+    buildSql`SELECT json_group_array(DISTINCT row_id) AS rowIds FROM (${intersection} LIMIT ${MAX_CANDIDATES + 1})`,
+  );
+  const candidateIds = JSON.parse(rowIds) as number[];
+  return candidateIds.length > MAX_CANDIDATES ? null : candidateIds;
 }
 
 /** Returns the first `limit` matches, ordered by the distance of their centre from `origin`. */
@@ -70,8 +79,12 @@ export async function searchObjectRows(
 
   if (selectsOnlyUnsynced(filter)) return selectNearest(buildUnsyncedSource(filter.layers));
 
-  const rareTermSource = await findRareTermSource(database, filter, terms);
-  if (rareTermSource) return selectNearest(rareTermSource);
+  const candidateIds = await findCandidateIds(database, terms);
+  if (candidateIds) {
+    return selectNearest(
+      buildSql`${buildRowIdSource(candidateIds)} AND o.layer_id IN (SELECT value FROM ${buildLayerIdTable(filter.layers)})`,
+    );
+  }
 
   for (let objectCount = limit; ; objectCount *= AREA_GROWTH_FACTOR) {
     const { ranges, radius } = await findNearestArea(database, filter.layers, origin, objectCount);

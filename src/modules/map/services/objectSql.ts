@@ -89,6 +89,10 @@ export function buildSquaredDistance(
   return buildSql`(${east} * ${east} + ${north} * ${north})`;
 }
 
+export function buildRowIdSource(rowIds: number[]): SqlFragment {
+  return buildSql`json_each(${JSON.stringify(rowIds)}) AS listed CROSS JOIN objects AS o ON o.row_id = listed.value`;
+}
+
 /** Reads the objects whose centre lies in `ranges` of the deepest cells. */
 export function buildCellSource(filter: ObjectFilter, ranges: CodeRange[]): SqlFragment {
   const indexedTable = selectsOnlyUnsynced(filter)

@@ -4,6 +4,7 @@ import type { MapScene, ObjectFilter } from '../types';
 import {
   buildBoundsCondition,
   buildFilterCondition,
+  buildRowIdSource,
   buildShapeSource,
   buildUnsyncedSource,
   selectsOnlyUnsynced,
@@ -51,11 +52,7 @@ export async function readSceneShapes(
           WHERE o.sync_state = 'synced' AND ${condition} LIMIT ${maxSyncedCount + 1}`,
       );
   const rowIds = dropSmallestShapes(syncedRows, maxSyncedCount).map((row) => row.rowId);
-  const syncedShapes = await selectSceneObjects(
-    database,
-    layers,
-    buildSql`json_each(${JSON.stringify(rowIds)}) AS drawn CROSS JOIN objects AS o ON o.row_id = drawn.value`,
-  );
+  const syncedShapes = await selectSceneObjects(database, layers, buildRowIdSource(rowIds));
 
   const shapes = [...syncedShapes, ...drawnUnsyncedShapes];
   return { shapes, hasOmittedShapes: shapes.length < syncedRows.length + unsyncedShapes.length };

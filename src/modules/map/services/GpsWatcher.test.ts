@@ -1,0 +1,93 @@
+import { GpsWatcher } from './GpsWatcher';
+
+const FIX = { longitude: 11.1, latitude: 46.05, accuracyMeters: 3, measuredAtMs: 0 };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function startWatcher(availability = 'available') {
+  const watches = new Set();
+  const location = {
+    requestAvailability: jest.fn().mockResolvedValue(availability),
+    watchPosition: async (onFix, onError) => {
+      const watch = { onFix, onError };
+      watches.add(watch);
+      return () => watches.delete(watch);
+    },
+  };
+  const state = {};
+  const watcher = new GpsWatcher(location, {
+    onFix: (fix) => (state.fix = fix),
+    onAvailability: (value) => (state.availability = value),
+  });
+  watcher.start();
+  return { watcher, location, watches, state, getWatch: () => [...watches][0] };
+}
+
+test('reports a fix with its time of receipt', async () => {
+  const { state, getWatch } = startWatcher();
+  await jest.advanceTimersByTimeAsync(0);
+
+  getWatch().onFix(FIX);
+
+  expect(state).toEqual({ availability: 'available', fix: { ...FIX, receivedAtMs: Date.now() } });
+});
+
+test('starts watching once location is turned on', async () => {
+  const { location, watches } = startWatcher('off');
+  await jest.advanceTimersByTimeAsync(5000);
+
+  location.requestAvailability.mockResolvedValue('available');
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(watches.size).toBe(1);
+});
+
+test('notices that location was turned off without an error', async () => {
+  const { location, state, getWatch } = startWatcher();
+  await jest.advanceTimersByTimeAsync(0);
+  getWatch().onFix(FIX);
+
+  location.requestAvailability.mockResolvedValue('off');
+  await jest.advanceTimersByTimeAsync(4000);
+
+  expect(state).toEqual({ availability: 'off', fix: null });
+});
+
+test('replaces a watch that ended with an error', async () => {
+  const { watches, getWatch } = startWatcher();
+  await jest.advanceTimersByTimeAsync(0);
+  const failedWatch = getWatch();
+
+  failedWatch.onError();
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect([watches.size, watches.has(failedWatch)]).toEqual([1, false]);
+});
+
+test('forgets the position when no fix follows', async () => {
+  const { state, getWatch } = startWatcher();
+  await jest.advanceTimersByTimeAsync(0);
+  getWatch().onFix(FIX);
+
+  await jest.advanceTimersByTimeAsync(12_000);
+
+  expect(state.fix).toBeNull();
+});
+
+test('does not ask again after the permission was denied', async () => {
+  const { location } = startWatcher('denied');
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(location.requestAvailability).toHaveBeenCalledTimes(1);
+});
+
+test('leaves no watch when it is stopped while starting', async () => {
+  const { watcher, watches } = startWatcher();
+
+  watcher.stop();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(watches.size).toBe(0);
+});

@@ -1,0 +1,103 @@
+import {
+  buildHydrant,
+  buildPipe,
+  createServicesWithObjects,
+  LAYERS,
+  PIPES,
+  saveObject,
+} from '../../../../tests/support/mapFixtures';
+import { getPosition, listGridOffsets } from '../../../../tests/support/mapGeometry';
+import { computePlanarDistance } from '../../../utils/planarGeometry';
+
+async function searchCodes(services, text, { filter = {}, origin = [0, 0], limit = 20 } = {}) {
+  const search = { text, origin: getPosition(origin), limit };
+  const objects = await services.mapQueries.searchObjects({ layers: LAYERS, ...filter }, search);
+  return objects.map((object) => object.attributes.code);
+}
+
+test.each(['IDR-0412', 'idr0412', '412', 'idr 04', 'UNITA', 'unità piazza', "dell'unita"])(
+  'finds an object by %s',
+  async (text) => {
+    const services = await createServicesWithObjects([
+      buildHydrant('IDR-0412', [0, 0], { notes: 'Piazza dell’Unità' }),
+      buildHydrant('IDR-0513', [5, 0], { notes: 'Via Roma' }),
+    ]);
+
+    expect(await searchCodes(services, text)).toEqual(['IDR-0412']);
+  },
+);
+
+test('treats quotes and wildcards as separators', async () => {
+  const services = await createServicesWithObjects([buildHydrant('A-1', [0, 0]), buildHydrant('B-1', [5, 0])]);
+
+  expect(await searchCodes(services, `"a'%_`)).toEqual(['A-1']);
+});
+
+test('finds an edited object by its new text only', async () => {
+  const hydrant = buildHydrant('OLD', [0, 0]);
+  const services = await createServicesWithObjects([hydrant]);
+
+  await saveObject(services, { ...hydrant, attributes: { code: 'NEW' } });
+
+  expect([await searchCodes(services, 'old'), await searchCodes(services, 'new')]).toEqual([[], ['NEW']]);
+});
+
+test('does not find an object that awaits deletion', async () => {
+  const hydrant = buildHydrant('H-1', [0, 0]);
+  const services = await createServicesWithObjects([hydrant]);
+
+  await services.objects.delete(hydrant.serverId);
+
+  expect([await searchCodes(services, 'h'), await searchCodes(services, '')]).toEqual([[], []]);
+});
+
+test('filters by layer', async () => {
+  const services = await createServicesWithObjects([buildHydrant('H-1', [0, 0]), buildPipe('P-1', [0, 0], [9, 0])]);
+
+  expect(await searchCodes(services, '1', { filter: { layers: [PIPES] } })).toEqual(['P-1']);
+});
+
+test.each([
+  ['pending', ['NEW']],
+  ['synced', ['H-1']],
+  ['conflict', []],
+])('filters by the sync state %s', async (syncState, expectedCodes) => {
+  const services = await createServicesWithObjects([buildHydrant('H-1', [0, 0])]);
+  await saveObject(services, buildHydrant('NEW', [5, 0]));
+
+  expect(await searchCodes(services, '', { filter: { syncState } })).toEqual(expectedCodes);
+});
+
+describe('among thousands of objects', () => {
+  const hydrants = listGridOffsets(50, 17).map(([east, north], index) =>
+    buildHydrant(`H-${index}`, [east, north + (index % 7)], { kind: index % 97 === 0 ? 'wall' : 'pillar' }),
+  );
+
+  function listNearestCodes(objects, origin) {
+    const getDistance = (object) => computePlanarDistance(getPosition(origin), object.geometry.coordinates);
+    const sortedObjects = [...objects].sort((first, second) => getDistance(first) - getDistance(second));
+    return sortedObjects.slice(0, 20).map((object) => object.attributes.code);
+  }
+
+  test.each([[[3, 5]], [[-410, 395]], [[20_000, -7000]]])('lists the nearest to %j first', async (origin) => {
+    const services = await createServicesWithObjects(hydrants);
+
+    expect(await searchCodes(services, '', { origin })).toEqual(listNearestCodes(hydrants, origin));
+  });
+
+  test('lists the nearest matches of a frequent word first', async () => {
+    const services = await createServicesWithObjects(hydrants);
+    const pillars = hydrants.filter((hydrant) => hydrant.attributes.kind === 'pillar');
+
+    expect(await searchCodes(services, 'pillar', { origin: [3, 5] })).toEqual(listNearestCodes(pillars, [3, 5]));
+  });
+
+  test('lists the nearest objects of a rare choice first', async () => {
+    const services = await createServicesWithObjects(hydrants);
+    const wallHydrants = hydrants.filter((hydrant) => hydrant.attributes.kind === 'wall');
+
+    const codes = await searchCodes(services, '', { filter: { choices: { kind: 'wall' } }, origin: [3, 5] });
+
+    expect(codes).toEqual(listNearestCodes(wallHydrants, [3, 5]));
+  });
+});
