@@ -9,6 +9,7 @@ export class FaultyNetwork {
   isFaulty = true;
   /** The conflicts that named the device's own user as the other side. */
   readonly selfConflicts: string[] = [];
+  private schemaResponse = null;
   private readonly events: (() => Promise<unknown> | void)[] = [];
 
   constructor(
@@ -47,6 +48,10 @@ export class FaultyNetwork {
   }
 
   private async deliver(device: TestDevice, request: TestRequest) {
+    // Neither the schema nor a device report changes anything in a schedule, so the server is spared them.
+    if (request.route === 'POST /sync/runs') return { status: 204, headers: {}, data: '' };
+    if (request.route.endsWith('/schema')) return (this.schemaResponse ??= await request.deliver());
+
     const response = await request.deliver();
     if (response.status >= 400 && response.status !== 409) {
       throw new Error(`${request.route} returned ${response.status}: ${response.data}`);

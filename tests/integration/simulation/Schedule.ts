@@ -1,9 +1,12 @@
+import { notStrictEqual } from 'node:assert';
 import { setImmediate as waitForIdle } from 'node:timers/promises';
 
-import type { TestProject, TestUser } from '../../support/server/TestProject';
+import type { Session } from '../../../src/services/api';
+import type { TestProject } from '../../support/server/TestProject';
 import { ProcessKilledError } from '../support/AppProcess';
 import { TestDevice } from '../support/TestDevice';
 import { FaultyNetwork } from './FaultyNetwork';
+import { createMemoryDatabase } from './memoryDatabase';
 import { Random } from './Random';
 import { SimulatedUser } from './SimulatedUser';
 import { WorkLedger } from './WorkLedger';
@@ -30,10 +33,13 @@ const ACTION_WEIGHTS = {
 /** One seeded history of several devices: random steps over a faulty network, then syncs over a sound one. */
 export class Schedule {
   readonly log: string[] = [];
+  /** The errors of the app that no kill explains. */
+  readonly errors: unknown[] = [];
   readonly ledger = new WorkLedger();
   readonly users: SimulatedUser[] = [];
   readonly network: FaultyNetwork;
   private readonly random: Random;
+  private readonly databases = [];
   private readonly activeRuns = new Set<Promise<unknown>>();
 
   constructor(
@@ -45,13 +51,15 @@ export class Schedule {
   }
 
   /** Gives each member a device that holds the project's first objects. */
-  async prepare(members: TestUser[]): Promise<void> {
-    for (const member of members) {
-      const device = new TestDevice(this.project);
+  async prepare(crew: Session[]): Promise<void> {
+    for (const session of crew) {
+      const database = createMemoryDatabase();
+      this.databases.push(database);
+      const device = new TestDevice(this.project, { openDatabase: database.openDatabase });
       device.platform.crypto.createUuid = () => this.random.createUuid();
       const user = new SimulatedUser(device, this.random, this.ledger);
       this.users.push(user);
-      await device.signIn(member);
+      await device.startSession(session);
       await device.download();
       if (this.users.length === 1) {
         for (let count = 0; count < 3; count += 1) await user.createObject();
@@ -101,6 +109,7 @@ export class Schedule {
       await device.services?.sync.stop();
       await device.dispose();
     }
+    this.databases.forEach((database) => database.dispose());
   }
 
   private async runAction(user: SimulatedUser): Promise<void> {
@@ -117,11 +126,12 @@ export class Schedule {
     }
   }
 
-  /** A run that throws for any reason but a kill is logged, which fails the test. */
   private startSync(device: TestDevice): void {
+    const { process } = device;
     const run = device
       .sync()
-      .catch(console.error)
+      .then((result) => notStrictEqual(result.interruption, 'device'))
+      .catch((error) => process.isKilled || this.errors.push(error))
       .finally(() => this.activeRuns.delete(run));
     this.activeRuns.add(run);
   }

@@ -1,23 +1,31 @@
 import { queryDatabase } from '../../support/server/testServer';
-import { listServerRelations } from '../support/serverState';
 import type { Schedule } from './Schedule';
 import { listWork } from './WorkLedger';
 
-const REPEATED_WRITES_QUERY = `
-  WITH versions AS (
-    SELECT id, version, attributes, attachment_ids, deleted, updated_by_id FROM feature_object WHERE project_id = $1
-    UNION ALL
-    SELECT object_id, version, attributes, attachment_ids, deleted, updated_by_id FROM object_revision
-    WHERE object_id IN (SELECT id FROM feature_object WHERE project_id = $1)
+// One query, because opening a connection costs more than all three parts.
+const SERVER_STATE_QUERY = `
+  WITH objects AS (
+    SELECT id, version, attributes, attachment_ids AS "attachmentIds", deleted, updated_by_id
+    FROM feature_object WHERE project_id = $1
+  ), versions AS (
+    TABLE objects UNION ALL
+    SELECT object_id, version, attributes, attachment_ids, deleted, updated_by_id
+    FROM object_revision WHERE object_id IN (SELECT id FROM objects)
+  ), repeated_writes AS (
+    SELECT id, later.version
+    FROM versions AS earlier JOIN versions AS later USING (id, attributes, "attachmentIds", deleted, updated_by_id)
+    WHERE later.version = earlier.version + 1
+  ), relations AS (
+    SELECT id, from_object_id AS "fromObjectId", to_object_id AS "toObjectId"
+    FROM relation WHERE from_object_id IN (SELECT id FROM objects) AND NOT deleted
   )
-  SELECT later.id, later.version
-  FROM versions AS earlier JOIN versions AS later USING (id, attributes, attachment_ids, deleted, updated_by_id)
-  WHERE later.version = earlier.version + 1`;
+  SELECT ARRAY(SELECT to_json(objects) FROM objects WHERE NOT deleted) AS objects,
+    ARRAY(SELECT to_json(relations) FROM relations) AS relations,
+    ARRAY(SELECT to_json(repeated_writes) FROM repeated_writes) AS "repeatedWrites"`;
 
 /** Returns what a finished schedule got wrong, by invariant. Every list is empty if it got nothing wrong. */
-export async function findViolations({ project, ledger, network, users }: Schedule) {
-  const objects = await project.listObjects();
-  const relations = await listServerRelations(project.id);
+export async function findViolations({ project, ledger, network, users, errors }: Schedule) {
+  const [{ objects, relations, repeatedWrites }] = await queryDatabase(SERVER_STATE_QUERY, [project.id]);
   const liveIds = objects.map((object) => object.id);
   const serverWork = objects.flatMap(listWork);
 
@@ -52,8 +60,8 @@ export async function findViolations({ project, ledger, network, users }: Schedu
   }
 
   const unknownIds = liveIds.filter((id) => !ledger.objectIds.has(id));
-  const duplicates = [...unknownIds, ...(await queryDatabase(REPEATED_WRITES_QUERY, [project.id]))];
-  return { lostWork, duplicates, selfConflicts: network.selfConflicts, divergences };
+  const duplicates = [...unknownIds, ...repeatedWrites];
+  return { lostWork, duplicates, selfConflicts: network.selfConflicts, divergences, errors };
 }
 
 function describeObject(content, version: number, linkedIds: string[]): string {

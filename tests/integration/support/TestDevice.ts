@@ -13,8 +13,8 @@ import { createPhotoBytes } from './testPhoto';
 export class TestDevice {
   readonly network = new TestNetwork();
   readonly platform: NodePlatform;
-  readonly onUnauthorized = jest.fn();
-  readonly onLicenceRefused = jest.fn();
+  /** The refusals that the API client has reported to the session. */
+  readonly refusals: ('unauthorized' | 'licence')[] = [];
   process: AppProcess;
   services: AccountServices;
   session: Session;
@@ -29,7 +29,11 @@ export class TestDevice {
   /** Signs the current account out, if there is one, and `user` in. */
   async signIn(user: TestUser): Promise<void> {
     await this.services?.close();
-    this.session = await signInWithGoogle(this.platform, user.idToken);
+    await this.startSession(await signInWithGoogle(this.platform, user.idToken));
+  }
+
+  async startSession(session: Session): Promise<void> {
+    this.session = session;
     await this.launch();
     await this.services.projects.refresh();
   }
@@ -38,9 +42,13 @@ export class TestDevice {
   async launch(): Promise<void> {
     this.process?.kill();
     this.process = new AppProcess(this.platform);
-    const { onUnauthorized, onLicenceRefused, session } = this;
-    const account = { accountId: session.user.id, token: session.token, onUnauthorized, onLicenceRefused };
-    this.services = await createAccountServices({ platform: this.process.platform, ...account });
+    this.services = await createAccountServices({
+      platform: this.process.platform,
+      accountId: this.session.user.id,
+      token: this.session.token,
+      onUnauthorized: () => this.refusals.push('unauthorized'),
+      onLicenceRefused: () => this.refusals.push('licence'),
+    });
   }
 
   /** Downloads a project with its tiles up to `zoomMax`; by default, with none. */
