@@ -1,5 +1,5 @@
 import { drawObject } from '../support/browser/drawingFlows';
-import { getTextField, saveForm } from '../support/browser/formFlows';
+import { saveForm } from '../support/browser/formFlows';
 import {
   chooseFilter,
   closeSearch,
@@ -25,7 +25,7 @@ async function getDemoPosition(code: string) {
 test.describe('on the water network', () => {
   test.beforeEach(({ phone }) => signInAndOpenProject(phone, DEMO_EMAILS.operator, 'Rete idrica', ZOOM));
 
-  test('map states', async ({ phone, capture }) => {
+  test('map states', async ({ phone, page, capture }) => {
     await waitForGpsStatus(phone, 'good');
     await capture('map-clusters');
 
@@ -51,7 +51,7 @@ test.describe('on the water network', () => {
       ['Idranti', 'IDR-0900', [60, 45]],
     ]) {
       await drawObject(phone, layerName, ...offsets.map(getPosition));
-      await getTextField(phone, phone.t('common.back') === 'Back' ? 'Code' : 'Codice').fill(code);
+      await page.getByRole('textbox').first().fill(code);
       await saveForm(phone);
     }
     await phone.setCamera(CENTER, ZOOM);

@@ -2,9 +2,10 @@ export default {
   scale: 'Scale: {{distance}}',
   locate: 'Centre on my position',
   omittedShapes: 'Zoom in to see all lines and areas',
+  objectsFailed: 'Could not load the objects',
   offline: 'Offline · work is saved',
   readOnly: 'Licence expired · read-only',
-  outsideProject: 'Outside the project area',
+  outsideProject: 'Outside the project',
   showProject: 'Show the whole project',
   filtered: 'Filters are on',
   gps: {

@@ -1,7 +1,7 @@
 export default {
   title: 'Tools',
   measure: 'Measure',
-  measureHint: 'A length or an area, without saving it',
+  measureHint: 'Lengths and areas, without saving',
   guidance: {
     stop: 'Stop guiding',
     waiting: 'Waiting for GPS…',

@@ -3,10 +3,11 @@ import type en from '../en/map';
 export default {
   scale: 'Scala: {{distance}}',
   locate: 'Centra sulla mia posizione',
-  omittedShapes: 'Ingrandisci per vedere tutte le linee e le aree',
+  omittedShapes: 'Ingrandisci per vedere altre linee e aree',
+  objectsFailed: 'Oggetti non caricati',
   offline: 'Offline · lavoro salvato',
   readOnly: 'Licenza scaduta · sola lettura',
-  outsideProject: 'Fuori dall’area di progetto',
+  outsideProject: 'Fuori dal progetto',
   showProject: 'Inquadra tutto il progetto',
   filtered: 'Filtri attivi',
   gps: {

@@ -3,7 +3,7 @@ import type en from '../en/tools';
 export default {
   title: 'Strumenti',
   measure: 'Misura',
-  measureHint: 'Una lunghezza o un’area, senza salvarla',
+  measureHint: 'Lunghezze e aree, senza salvare',
   guidance: {
     stop: 'Termina la guida',
     waiting: 'In attesa del GPS…',

@@ -16,13 +16,22 @@ interface GeometryShapeProps {
   geometry: Geometry;
   color: LayerColor;
   isDashed?: boolean;
+  /** For a zoomed-out map, where full-width lines would merge. */
+  isThin?: boolean;
   opacity?: number;
 }
 
 /** Draws a point, line or polygon. Shapes are not tappable: taps are resolved from the map's position. */
-export default memo(function GeometryShape({ geometry, color, isDashed = false, opacity = 1 }: GeometryShapeProps) {
+export default memo(function GeometryShape({
+  geometry,
+  color,
+  isDashed = false,
+  isThin = false,
+  opacity = 1,
+}: GeometryShapeProps) {
   const { Polygon, Polyline } = usePlatform().map;
   const strokeColor = withOpacity(layerColors[color], opacity);
+  const widthScale = isThin ? 0.5 : 1;
 
   if (geometry.type === 'Point') {
     return (
@@ -43,7 +52,7 @@ export default memo(function GeometryShape({ geometry, color, isDashed = false, 
         key={isDashed ? 'dashed' : 'solid'}
         coordinates={geometry.coordinates.map(toLatLng)}
         strokeColor={strokeColor}
-        strokeWidth={LINE_WIDTH}
+        strokeWidth={LINE_WIDTH * widthScale}
         zIndex={1}
         {...(isDashed && DASHED_LINE_PROPS)}
       />
@@ -58,7 +67,7 @@ export default memo(function GeometryShape({ geometry, color, isDashed = false, 
         holes={holes}
         fillColor={withOpacity(layerColors[color], FILL_OPACITY * opacity)}
         strokeColor={isDashed ? colors.transparent : strokeColor}
-        strokeWidth={OUTLINE_WIDTH}
+        strokeWidth={OUTLINE_WIDTH * widthScale}
       />
       {/* Android cannot dash a polygon's outline. */}
       {isDashed && (

@@ -24,11 +24,18 @@ interface MapControlsProps {
 export default function MapControls({ projectId, filter, viewport, onLocate }: MapControlsProps) {
   const { t } = useTranslation();
   const tiles = useTilePackage(projectId);
-  const { hasOmittedShapes } = useMapScene(filter, viewport);
+  const { scene, hasFailed, retry } = useMapScene(filter, viewport);
 
   return (
     <View style={styles.controls}>
-      {hasOmittedShapes && <MapNotice icon="zoom-in" message={t('map.omittedShapes')} />}
+      {hasFailed && (
+        <MapNotice
+          icon="error-outline"
+          message={t('map.objectsFailed')}
+          action={{ icon: 'refresh', label: t('common.retry'), onPress: retry }}
+        />
+      )}
+      {scene.hasOmittedShapes && <MapNotice icon="zoom-in" message={t('map.omittedShapes')} />}
       <View style={styles.row}>
         <View style={styles.status}>
           {viewport && <ScaleBar metersPerPoint={viewport.metersPerPoint} />}

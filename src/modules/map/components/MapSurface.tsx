@@ -11,6 +11,9 @@ import { toPosition } from '../utils/coordinates';
 import { isDuplicateTap, type MapTap } from '../utils/duplicateTaps';
 import { convertBoundsToRegion, convertRegionToViewport } from '../utils/viewport';
 
+/** Further out the world repeats, and a region no longer tells the zoom. */
+const MIN_CAMERA_ZOOM = 4;
+
 export interface MapSurfaceProps {
   size: MapSize;
   maxZoom: number;
@@ -79,6 +82,7 @@ export default function MapSurface({
       initialRegion={initialRegion}
       mapType="none"
       userInterfaceStyle="light"
+      minZoomLevel={MIN_CAMERA_ZOOM}
       maxZoomLevel={maxZoom}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

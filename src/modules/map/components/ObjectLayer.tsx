@@ -12,10 +12,11 @@ interface ObjectLayerProps {
   scene: MapScene;
   hiddenObjectId?: string;
   isDimmed?: boolean;
+  isOverview: boolean;
 }
 
 /** The objects and clusters of a scene. Unsent changes carry a badge, and their lines are dashed. */
-export default memo(function ObjectLayer({ scene, hiddenObjectId, isDimmed = false }: ObjectLayerProps) {
+export default memo(function ObjectLayer({ scene, hiddenObjectId, isDimmed = false, isOverview }: ObjectLayerProps) {
   const opacity = isDimmed ? DIMMED_OPACITY : 1;
   const objects = [...scene.shapes, ...scene.points].filter((object) => object.localId !== hiddenObjectId);
 
@@ -23,7 +24,13 @@ export default memo(function ObjectLayer({ scene, hiddenObjectId, isDimmed = fal
     <>
       {objects.map(({ localId, geometry, color, badge }) => (
         <Fragment key={localId}>
-          <GeometryShape geometry={geometry} color={color} isDashed={badge !== null} opacity={opacity} />
+          <GeometryShape
+            geometry={geometry}
+            color={color}
+            isDashed={badge !== null}
+            isThin={isOverview}
+            opacity={opacity}
+          />
           {badge && (
             <ImageMarker
               testID={`${badge}-badge`}

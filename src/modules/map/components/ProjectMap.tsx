@@ -16,6 +16,7 @@ import PositionLayer from './PositionLayer';
 /** How far from an object a tap may land, in density-independent pixels. */
 const TAP_TOLERANCE = 22;
 const CLUSTER_ZOOM_STEP = 2;
+const MAX_OVERVIEW_ZOOM = 15.75;
 /** A map reports its maximum zoom slightly below the limit. */
 const ZOOM_TOLERANCE = 0.3;
 
@@ -45,7 +46,7 @@ export default function ProjectMap({
   const getErrorMessage = useErrorMessage();
   const tiles = useTilePackage(projectId);
   const [settledViewport, setSettledViewport] = useState<Viewport | null>(null);
-  const scene = useMapScene(filter, settledViewport);
+  const { scene } = useMapScene(filter, settledViewport);
   const cameraRef = useRef<MapCamera>(null);
   useGpsWatch();
 
@@ -79,6 +80,7 @@ export default function ProjectMap({
   };
 
   if (tiles === undefined) return null;
+  const isOverview = settledViewport !== null && settledViewport.zoom < MAX_OVERVIEW_ZOOM;
   return (
     <OfflineMap
       {...mapProps}
@@ -87,7 +89,7 @@ export default function ProjectMap({
       onPress={handlePress}
       onViewportSettle={handleViewportSettle}
     >
-      <ObjectLayer scene={scene} hiddenObjectId={hiddenObjectId} isDimmed={isDimmed} />
+      <ObjectLayer scene={scene} hiddenObjectId={hiddenObjectId} isDimmed={isDimmed} isOverview={isOverview} />
       <PositionLayer />
       {children}
     </OfflineMap>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { colors, spacing } from '../../../config/theme';
+import { colors, spacing, withOpacity } from '../../../config/theme';
 import { AppText } from '../../common/components';
 import { useFormat } from '../../common/hooks/useFormat';
 import { computeScaleBar } from '../utils/scaleBar';
@@ -29,7 +29,6 @@ export default function ScaleBar({ metersPerPoint }: ScaleBarProps) {
         {distance}
       </AppText>
       <Svg width={width + 6} height={11}>
-        <Path d={path} fill="none" stroke={colors.card} strokeWidth={4} strokeLinecap="square" />
         <Path d={path} fill="none" stroke={colors.text} strokeWidth={2} />
       </Svg>
     </View>
@@ -37,6 +36,6 @@ export default function ScaleBar({ metersPerPoint }: ScaleBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { pointerEvents: 'none' },
-  label: { marginLeft: spacing.sm, marginBottom: -spacing.xs, textShadowColor: colors.card, textShadowRadius: 3 },
+  bar: { padding: 2, borderRadius: spacing.xs, backgroundColor: withOpacity(colors.card, 0.85), pointerEvents: 'none' },
+  label: { marginLeft: spacing.sm, marginBottom: -spacing.xs },
 });

@@ -5,17 +5,23 @@ import type { MapScene, ObjectFilter, Viewport } from '../types';
 
 const EMPTY_SCENE: MapScene = { shapes: [], points: [], clusters: [], hasOmittedShapes: false };
 
+interface SceneResult {
+  scene: MapScene;
+  hasFailed: boolean;
+  retry(): void;
+}
+
 /** Returns the part of a query key that identifies `filter`. */
 export function getFilterKey({ layers, syncState, choices }: ObjectFilter): unknown[] {
   return [layers.map((layer) => [layer.id, layer.color]), syncState, choices];
 }
 
 /** Returns what to draw in `viewport`. The previous scene stays until the next one is read. */
-export function useMapScene(filter: ObjectFilter, viewport: Viewport | null): MapScene {
-  const { data } = useAccountQuery(
+export function useMapScene(filter: ObjectFilter, viewport: Viewport | null): SceneResult {
+  const { data, isError, refetch } = useAccountQuery(
     ['mapScene', getFilterKey(filter), viewport?.bounds],
     async (services) => (viewport ? services.mapQueries.getScene(filter, viewport) : EMPTY_SCENE),
-    { placeholderData: keepPreviousData, gcTime: 0 },
+    { placeholderData: keepPreviousData },
   );
-  return data ?? EMPTY_SCENE;
+  return { scene: data ?? EMPTY_SCENE, hasFailed: isError, retry: () => void refetch() };
 }

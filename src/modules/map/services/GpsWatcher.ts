@@ -12,7 +12,7 @@ interface GpsListener {
 
 /**
  * One position watch that recovers by itself. The system reports neither that location was turned on nor, on Android,
- * that it was turned off, so the watcher checks the availability whenever fixes stop arriving.
+ * that it was turned off, so the watcher polls the availability.
  */
 export class GpsWatcher {
   private unsubscribe: Unsubscribe | null = null;
@@ -38,21 +38,17 @@ export class GpsWatcher {
   }
 
   private async checkWatch(): Promise<void> {
-    const fixAgeMs = Date.now() - this.lastFixAtMs;
-    if (fixAgeMs > FIX_EXPIRY_MS) this.listener.onFix(null);
-    const availability = fixAgeMs < CHECK_INTERVAL_MS ? null : await this.updateWatch().catch(() => null);
-    // The permission changes only in the system settings, and returning from there starts a new watcher.
-    if (this.isStopped || availability === 'denied') return;
-    this.checkTimer = setTimeout(() => void this.checkWatch(), CHECK_INTERVAL_MS);
+    if (Date.now() - this.lastFixAtMs > FIX_EXPIRY_MS) this.listener.onFix(null);
+    await this.updateWatch().catch(console.warn);
+    if (!this.isStopped) this.checkTimer = setTimeout(() => void this.checkWatch(), CHECK_INTERVAL_MS);
   }
 
-  private async updateWatch(): Promise<LocationAvailability> {
+  private async updateWatch(): Promise<void> {
     const availability = await this.location.requestAvailability();
-    if (this.isStopped) return availability;
+    if (this.isStopped) return;
     this.listener.onAvailability(availability);
     if (availability === 'off' || availability === 'denied') this.endWatch();
     else if (!this.unsubscribe) await this.beginWatch();
-    return availability;
   }
 
   private async beginWatch(): Promise<void> {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, tones } from '../../../../config/theme';
-import { AppText, Button, IconAvatar } from '../../../common/components';
+import { AppText, Button, IconAvatar, KeepAwake } from '../../../common/components';
 import { useFormat } from '../../../common/hooks/useFormat';
 import { getObjectTitle } from '../../../objects/utils/getObjectTitle';
 import { useGuidance } from '../../hooks/useGuidance';
@@ -29,6 +29,7 @@ export default function GuidanceCard({ target: { object, layer }, onOpen, onStop
 
   return (
     <FloatingCard testID="guidance-card" closeLabel={t('tools.guidance.stop')} onClose={onStop}>
+      <KeepAwake />
       {!guidance && <IconAvatar icon="location-searching" color={colors.textSecondary} size={AVATAR_SIZE} />}
       {hasArrived && <IconAvatar icon="check" color={tones.success.color} size={AVATAR_SIZE} />}
       {guidance && !hasArrived && (

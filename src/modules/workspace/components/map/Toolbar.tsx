@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../../../config/theme';
-import { useAccountQuery, useAppStore, useIsReadOnly } from '../../../../store/hooks';
+import { useAppStore, useIsReadOnly } from '../../../../store/hooks';
+import { usePendingCounts } from '../../../common/hooks/usePendingCounts';
 import { showTooltip } from '../../../common/toasts';
 import ToolbarButton from './ToolbarButton';
 
@@ -19,10 +20,7 @@ export default function Toolbar({ projectId, onAdd, onSearchAddress, onSync }: T
   const insets = useSafeAreaInsets();
   const isOnline = useAppStore((state) => state.isOnline);
   const isReadOnly = useIsReadOnly();
-  const { data: counts } = useAccountQuery(['pendingCounts', projectId], (services) =>
-    services.pendingChanges.getCounts(projectId),
-  );
-  const count = counts?.total ?? 0;
+  const count = usePendingCounts(projectId)?.total ?? 0;
 
   return (
     <View role="toolbar" style={[styles.toolbar, { paddingBottom: insets.bottom }]}>

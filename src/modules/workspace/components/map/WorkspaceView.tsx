@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Position } from 'geojson';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors } from '../../../../config/theme';
+import { colors, withOpacity } from '../../../../config/theme';
 import type { Project } from '../../../../types/domain';
 import DrawingControls from '../../../drawing/components/DrawingControls';
 import DrawingOverlay from '../../../drawing/components/DrawingOverlay';
@@ -23,6 +23,7 @@ interface WorkspaceViewProps {
 /** The project's map, under the controls for browsing or for drawing. The map keeps its frame in both modes. */
 export default function WorkspaceView({ project }: WorkspaceViewProps) {
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const [workspace, cameraRef] = useWorkspace(project);
   const { initialBounds, saveBounds } = useSavedView(project);
   const drawing = useWorkspaceDrawing({
@@ -41,7 +42,7 @@ export default function WorkspaceView({ project }: WorkspaceViewProps) {
       projectId={project.id}
       filter={workspace.mapFilter}
       viewport={workspace.viewport}
-      onLocate={(position: Position) => cameraRef.current?.centerOn(position, STREET_ZOOM)}
+      onLocate={(position) => cameraRef.current?.centerOn(position, STREET_ZOOM)}
     />
   );
 
@@ -63,6 +64,7 @@ export default function WorkspaceView({ project }: WorkspaceViewProps) {
           {drawing.isActive && <DrawingOverlay controller={drawing} />}
         </ProjectMap>
       )}
+      <View style={[styles.statusBarScrim, { height: insets.top }]} />
       {drawing.isActive ? (
         <DrawingControls controller={drawing}>{mapControls}</DrawingControls>
       ) : (
@@ -74,4 +76,5 @@ export default function WorkspaceView({ project }: WorkspaceViewProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.control },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: withOpacity(colors.card, 0.7) },
 });
