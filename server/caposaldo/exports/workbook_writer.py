@@ -18,13 +18,6 @@ COLUMN_WIDTH = 18
 MIN_EXCEL_DATE = date(1900, 3, 1)
 
 
-def write_text(sheet: Any, row_index: int, column_index: int, text: str, cell_format: Any) -> Any:
-    # XlsxWriter copies such text into the sheet as XML. As separate runs it is escaped.
-    if text.startswith("<r>"):
-        return sheet.write_rich_string(row_index, column_index, text[0], text[1], text[2:], cell_format)
-    return sheet.write_string(row_index, column_index, text, cell_format)
-
-
 def write_date(sheet: Any, row_index: int, column_index: int, day: date, cell_format: Any) -> Any:
     if day < MIN_EXCEL_DATE:
         return sheet.write_string(row_index, column_index, day.isoformat())
@@ -35,7 +28,7 @@ def write_sheet(workbook: Workbook, name: str, table: ExportTable) -> None:
     sheet = workbook.add_worksheet(name)
     # write_string never makes a formula, and the text format keeps a leading zero when the cell is edited.
     writers_by_type: dict[Any, tuple[Any, Any]] = {
-        ARROW_TYPES["text"]: (partial(write_text, sheet), workbook.add_format({"num_format": "@"})),
+        ARROW_TYPES["text"]: (sheet.write_string, workbook.add_format({"num_format": "@"})),
         ARROW_TYPES["number"]: (sheet.write_number, None),
         ARROW_TYPES["integer"]: (sheet.write_number, workbook.add_format({"num_format": "0"})),
         ARROW_TYPES["boolean"]: (sheet.write_boolean, None),

@@ -1,6 +1,7 @@
 """Imports a file into a layer: all of its rows, or none."""
 
 from collections.abc import Callable
+from itertools import compress
 from pathlib import Path
 from uuid import uuid4
 
@@ -34,7 +35,8 @@ SAME_POSITION_TOLERANCE_DEGREES = 5e-8
 
 def find_changed_values(stored: StoredObject | None, attributes: Attributes) -> Attributes:
     if stored is None:
-        return {key: value for key, value in attributes.items() if value is not None}
+        has_empty_cell = None in attributes.values()
+        return {key: value for key, value in attributes.items() if value is not None} if has_empty_cell else attributes
     return {key: value for key, value in attributes.items() if value != normalize_value(stored.attributes.get(key))}
 
 
@@ -53,15 +55,17 @@ def plan_writes(records: Records, layer: Layer, matches: list[StoredObject | Non
     add_validation_errors(records, layer, geometries, attribute_rows)
     if records.table.row_errors:
         raise InvalidRowsError(records.table.row_errors)
-    if cleared_count := sum(None in change.values() for change in changes):
+    if cleared_count := sum(None in change.values() for change in compress(changes, matches)):
         records.table.notices.append(f"Objects in which an empty cell clears a stored value: {cleared_count}.")
 
+    # In ascending order, the ids fill the indexes page by page instead of at random.
+    new_ids = iter(sorted((uuid4() for stored in matches if stored is None), key=lambda new_id: new_id.int))
     writes = []
     for stored, change, attributes, geometry, is_geometry_kept in zip(
         matches, changes, attribute_rows, geometries, keeps_geometry.tolist(), strict=True
     ):
         if stored is None:
-            writes.append(ObjectWrite(uuid4(), None, geometry, attributes))
+            writes.append(ObjectWrite(next(new_ids), None, geometry, attributes))
         elif change or not is_geometry_kept:
             accuracy = stored.gps_accuracy_meters if is_geometry_kept else None
             writes.append(ObjectWrite(stored.id, stored.version, geometry, attributes, stored.attachment_ids, accuracy))

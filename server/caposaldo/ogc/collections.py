@@ -42,6 +42,8 @@ def describe_collection(session: Session, project: Project, layer: Layer, root_u
             OgcLink(href=url, rel="self", type=JSON_TYPE),
             OgcLink(href=f"{url}/items", rel="items", type=GEOJSON_TYPE),
             OgcLink(href=f"{url}/schema", rel="describedby", type=SCHEMA_TYPE),
+            # GDAL 3.6 knows only this spelling from a draft of the standard.
+            OgcLink(href=f"{url}/schema", rel="describedBy", type=SCHEMA_TYPE),
         ],
     )
 

@@ -11,7 +11,7 @@ from caposaldo.core.errors import NotFoundError
 from caposaldo.core.limits import MAX_PAGE_SIZE
 from caposaldo.exports.columns import Column, build_columns, build_unique_name
 from caposaldo.exports.selection import build_layer_condition, count_objects
-from caposaldo.ogc.schemas import ItemsQuery, parse_bbox
+from caposaldo.ogc.schemas import ItemsQuery, split_bbox
 from caposaldo.projects.models import Layer
 
 FEATURES_QUERY = sql.SQL("""
@@ -49,7 +49,7 @@ def build_bbox_condition(layer: Layer, bbox: str | None) -> sql.Composed:
     condition = build_layer_condition(layer)
     if bbox is None:
         return condition
-    west, south, east, north = parse_bbox(bbox)
+    west, south, east, north = split_bbox(bbox)
     # A box whose west exceeds its east crosses the antimeridian.
     ranges = [(west, east)] if west <= east else [(west, 180), (-180, east)]
     intersects = sql.SQL("ST_Intersects(geometry, ST_MakeEnvelope({}, {}, {}, {}, 4326))")

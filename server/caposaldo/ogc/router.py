@@ -23,7 +23,6 @@ from caposaldo.ogc.schemas import (
     OgcLink,
 )
 
-OPENAPI_TYPE = "application/vnd.oai.openapi+json;version=3.1"
 CONFORMANCE_CLASSES = [f"http://www.opengis.net/spec/ogcapi-features-1/1.0/conf/{name}" for name in ("core", "geojson")]
 LINKS_ADAPTER = TypeAdapter(list[OgcLink])
 
@@ -41,20 +40,20 @@ def get_ogc_landing_page(request: Request, project: ProjectDep) -> OgcLandingPag
     url = build_root_url(request, project)
     links = [
         OgcLink(href=url, rel="self", type=JSON_TYPE),
-        OgcLink(href=f"{url}/api", rel="service-desc", type=OPENAPI_TYPE),
+        OgcLink(href=f"{url}/api", rel="service-desc", type=JSON_TYPE),
         OgcLink(href=f"{url}/conformance", rel="conformance", type=JSON_TYPE),
         OgcLink(href=f"{url}/collections", rel="data", type=JSON_TYPE),
     ]
     return OgcLandingPage(title=project.name, description=project.description, links=links)
 
 
-@router.get("/api", response_model=dict[str, Any])
-def get_ogc_api_definition(project: ProjectDep) -> Response:
+@router.get("/api")
+def get_ogc_api_definition(project: ProjectDep) -> dict[str, Any]:
     definition = get_openapi(title=project.name, version="1.0.0", routes=router.routes)
     # QGIS takes its page size from this component.
     limit_schema = {"type": "integer", "minimum": 1, "maximum": MAX_PAGE_SIZE, "default": DEFAULT_PAGE_SIZE}
     definition["components"]["parameters"] = {"limit": {"name": "limit", "in": "query", "schema": limit_schema}}
-    return JSONResponse(definition, media_type=OPENAPI_TYPE)
+    return definition
 
 
 @router.get("/conformance")

@@ -27,7 +27,7 @@ class ItemsQuery(BaseModel):
     @classmethod
     def validate_bbox(cls, bbox: str | None) -> str | None:
         if bbox is not None:
-            _, south, _, north = parse_bbox(bbox)
+            _, south, _, north = split_bbox(bbox)
             if south > north:
                 raise ValueError(f"south {south} exceeds north {north}")
         return bbox
@@ -41,7 +41,7 @@ class ItemsQuery(BaseModel):
         return interval
 
 
-def parse_bbox(bbox: str) -> tuple[float, float, float, float]:
+def split_bbox(bbox: str) -> tuple[float, float, float, float]:
     """Return west, south, east and north. A box of six numbers also has heights, which every object matches."""
     numbers = [float(number) for number in bbox.split(",")]
     middle = len(numbers) // 2

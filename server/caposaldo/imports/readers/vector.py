@@ -3,12 +3,10 @@
 import tempfile
 import warnings
 from pathlib import Path
-from typing import Any
 from zipfile import BadZipFile, ZipFile
 
-import numpy as np
+import pyarrow as pa
 import pyogrio
-from numpy.typing import NDArray
 from pyogrio.errors import DataLayerError, DataSourceError
 
 from caposaldo.core.errors import InputError
@@ -21,15 +19,12 @@ DATASET_SUFFIXES = (".shp", ".gpkg")
 SHAPEFILE_PART_SUFFIXES = (".shx", ".dbf", ".prj", ".cpg")
 
 
-def convert_cells(values: NDArray[Any], is_latin_1: bool) -> list[object]:
-    if values.dtype == np.float32:
+def convert_cells(column: pa.ChunkedArray, is_latin_1: bool) -> list[object]:
+    if column.type == pa.float32():
         # By way of text, 1.1 stays 1.1 instead of becoming 1.100000023841858.
-        values = values.astype(str).astype(float)
-    if values.dtype.kind == "f":
-        # pyogrio reads a null number or boolean as NaN.
-        values = np.where(np.isnan(values), np.array(None), values)
-    cells: list[object] = values.tolist()
-    return [decode_latin_1(cell) for cell in cells] if is_latin_1 else cells
+        column = column.cast(pa.string()).cast(pa.float64())
+    cells: list[object] = column.to_pylist()
+    return [decode_latin_1(cell) for cell in cells] if is_latin_1 and column.type == pa.string() else cells
 
 
 def decode_latin_1(cell: object) -> object:
@@ -44,16 +39,18 @@ def read_layer(path: Path, layer_name: str) -> SourceTable:
             raise InputError(f"{path.stem}.dbf is missing. A Shapefile needs its .shp, .shx and .dbf files.")
         # Without a .cpg file GDAL assumes Latin-1, but such files really hold Windows-1252 or UTF-8.
         is_latin_1 = not any(path.with_suffix(suffix).exists() for suffix in (".cpg", ".CPG"))
-    metadata, _, geometries, columns = pyogrio.raw.read(
-        path, layer=layer_name, encoding=LATIN_1 if is_latin_1 else None, datetime_as_string=True
+    encoding = LATIN_1 if is_latin_1 else None
+    # The Arrow reader is several times faster for attributes, but only the other one turns curves into segments.
+    _, attributes = pyogrio.read_arrow(
+        path, layer_name, encoding, read_geometry=False, return_fids=True, datetime_as_string=True
     )
-    row_count = len(geometries) if geometries is not None else max(map(len, columns), default=0)
+    metadata, _, geometries, _ = pyogrio.raw.read(path, layer_name, encoding, columns=[], return_fids=True)
     return SourceTable(
         columns=[
-            SourceColumn(str(decode_latin_1(name) if is_latin_1 else name), convert_cells(values, is_latin_1))
-            for name, values in zip(metadata["fields"], columns, strict=True)
+            SourceColumn(str(decode_latin_1(name) if is_latin_1 else name), convert_cells(column, is_latin_1))
+            for name, column in zip(attributes.column_names[1:], attributes.columns[1:], strict=True)
         ],
-        row_numbers=list(range(1, row_count + 1)),
+        row_numbers=list(range(1, len(attributes) + 1)),
         geometry_column=None if geometries is None else SourceColumn("geometry", geometries.tolist()),
         crs=None if "Undefined" in (metadata["crs"] or "") else metadata["crs"],
         has_truncated_names=is_shapefile,
@@ -73,7 +70,7 @@ def read_datasets(paths: list[Path], selector: TableSelector) -> SourceTable:
             candidate_indexes = spatial_indexes or list(range(len(layers)))
             path, name, _ = layers[selector.select_source_index([layer[1] for layer in layers], candidate_indexes)]
             table = read_layer(path, name)
-    except (DataLayerError, DataSourceError, ValueError) as error:
+    except (DataLayerError, DataSourceError, OSError, OverflowError, ValueError) as error:
         raise InputError(f"The file is damaged, incomplete or of another format: {error}") from None
     if len(candidate_indexes) > 1:
         table.notices.append(f"Read only the layer {name!r}.")
