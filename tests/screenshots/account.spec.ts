@@ -13,7 +13,7 @@ test('sign-in', async ({ phone, page, capture }) => {
   await phone.goOnline();
 
   await phone.tapButton(phone.t('auth.continueWithGoogle'));
-  await page.keyboard.press('Escape');
+  await phone.tapButton('Cancel');
   await expect(phone.getText(phone.t('auth.cancelled'))).toBeVisible();
   await capture('sign-in-cancelled');
 

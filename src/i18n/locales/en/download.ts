@@ -28,7 +28,7 @@ export default {
   stop: 'Stop download',
   keepGoing: 'Keep downloading',
   cancelled: 'Download cancelled. Nothing was changed on this phone.',
-  failed: 'Download failed, nothing was changed',
+  failed: 'Download failed',
   done: 'Ready to use offline.',
   open: 'Open project',
 };

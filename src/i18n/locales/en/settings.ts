@@ -1,6 +1,6 @@
 export default {
   role: { operator: 'Operator', lead: 'Team lead' },
-  licenceUntil: 'licence until {{date}}',
+  licenceUntil: 'Licence until {{date}}',
   language: 'Language',
   gpsThreshold: 'GPS accuracy threshold',
   gpsThresholdHint: 'Less accurate positions are refused.',

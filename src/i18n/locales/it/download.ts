@@ -30,7 +30,7 @@ export default {
   stop: 'Interrompi il download',
   keepGoing: 'Continua a scaricare',
   cancelled: 'Download annullato. Sul telefono non è cambiato nulla.',
-  failed: 'Download non riuscito, non è cambiato nulla',
+  failed: 'Download non riuscito',
   done: 'Pronto per l’uso offline.',
   open: 'Apri progetto',
 } satisfies typeof en;

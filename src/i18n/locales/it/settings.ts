@@ -2,7 +2,7 @@ import type en from '../en/settings';
 
 export default {
   role: { operator: 'Operatore', lead: 'Caposquadra' },
-  licenceUntil: 'scadenza licenza: {{date}}',
+  licenceUntil: 'Scadenza licenza: {{date}}',
   language: 'Lingua',
   gpsThreshold: 'Soglia di precisione GPS',
   gpsThresholdHint: 'Le posizioni meno precise vengono rifiutate.',

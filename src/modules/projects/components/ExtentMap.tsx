@@ -1,14 +1,18 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, withOpacity } from '../../../config/theme';
 import type { Basemap } from '../../../services/api';
 import { useAccount, usePlatform } from '../../../store/hooks';
 import type { Project } from '../../../types/domain';
+import { expandBounds } from '../../../utils/bounds';
 import MapAttribution from '../../map/components/MapAttribution';
 import OfflineMap from '../../map/components/OfflineMap';
 import { selectZoomLevels } from '../utils/downloadEstimate';
+
+const HEIGHT_RATIO = 0.29;
+const EXTENT_MARGIN_RATIO = 0.15;
 
 type OverviewTiles = { path: string; zoomMax: number };
 
@@ -21,6 +25,7 @@ interface ExtentMapProps {
 /** The project's extent on a few temporary tiles: the native map cannot send the session token to fetch its own. */
 export default function ExtentMap({ project, basemap }: ExtentMapProps) {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const { Polygon } = usePlatform().map;
   const tiles = useOverviewTiles(project.id, basemap);
   const [west, south, east, north] = project.extent;
@@ -32,11 +37,20 @@ export default function ExtentMap({ project, basemap }: ExtentMapProps) {
   ];
 
   return (
-    <View accessible role="img" aria-label={t('download.extent')} style={styles.frame}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('download.extent')}
+      style={[styles.frame, { height: windowHeight * HEIGHT_RATIO }]}
+    >
       {tiles === undefined ? (
         <ActivityIndicator color={colors.accent} />
       ) : (
-        <OfflineMap tiles={tiles} initialBounds={project.extent} isInteractive={false}>
+        <OfflineMap
+          tiles={tiles}
+          initialBounds={expandBounds(project.extent, EXTENT_MARGIN_RATIO)}
+          isInteractive={false}
+        >
           <Polygon
             coordinates={corners}
             strokeColor={colors.accent}
@@ -76,6 +90,6 @@ function useOverviewTiles(projectId: string, basemap: Basemap | undefined): Over
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 160, maxHeight: 320, justifyContent: 'center', backgroundColor: colors.control },
+  frame: { justifyContent: 'center', backgroundColor: colors.control },
   attribution: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -75,7 +75,7 @@ export default function DownloadScreen({ navigation, route }: RootScreenProps<'D
 
   return (
     <Screen {...header} isScrollable={false} footer={renderFooter()}>
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView>
         {project && <ExtentMap project={project} basemap={plan?.basemap} />}
         <View style={styles.cards}>
           {plan?.availableZooms.length === 0 && <Banner tone="info" icon="grid-on" message={t('download.noBasemap')} />}
@@ -133,6 +133,5 @@ export default function DownloadScreen({ navigation, route }: RootScreenProps<'D
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1 },
   cards: { gap: spacing.md, padding: spacing.lg },
 });

@@ -17,7 +17,7 @@ export default function AccountCard() {
       <ListRow
         leading={<InitialsAvatar name={user.displayName} />}
         title={user.displayName}
-        subtitle={`${user.email}\n${role} · ${licence}`}
+        subtitle={[role, user.email, licence].join('\n')}
       />
     </Card>
   );
