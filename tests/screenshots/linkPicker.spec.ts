@@ -1,14 +1,15 @@
 import { openEditForm } from '../support/browser/formFlows';
+import { findObject } from '../support/browser/mapFlows';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
 import { DEMO_EMAILS, expect, test } from '../support/browser/screenshotTest';
-import { copyDemoTiles, findCentralHydrant } from '../support/server/demoTown';
+import { buildPosition } from '../support/drawingBuilders';
+import { copyDemoTiles } from '../support/server/demoTown';
 import { TEST_CENTER } from '../support/server/testLayers';
 
 test('targets and a duplicate', async ({ phone, page, capture }) => {
-  const position = await findCentralHydrant();
   await signInAndOpenProject(phone, DEMO_EMAILS.operator, 'Rete idrica', 17);
-  await phone.setCamera(position, 18);
-  await openEditForm(phone, position);
+  await findObject(phone, 'IDR-0412');
+  await phone.tapButton(phone.t('objects.edit'));
   await capture('form-edit');
   await phone.tapButton(phone.t('relations.link'));
   await expect(page.getByRole('radio', { name: 'VAL-' }).first()).toBeVisible();
@@ -28,6 +29,7 @@ test('targets and a duplicate', async ({ phone, page, capture }) => {
 test('none nearby and a self-link', async ({ phone, project, capture }) => {
   await copyDemoTiles(project);
   await project.addPoint('IDR-0412', TEST_CENTER);
+  await phone.setGpsFix(buildPosition(20, 15));
   await signInAndOpenProject(phone, project.operator.email, project.name, 18);
   await openEditForm(phone, TEST_CENTER);
   await phone.tapButton(phone.t('relations.link'));

@@ -48,6 +48,7 @@ test('fields and errors', async ({ phone, page, locale, capture }) => {
   const viewport = page.viewportSize();
   await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
   await getTextField(phone, labels.pressure).fill('4,5');
+  await getTextField(phone, labels.pressure).evaluate((input) => input.scrollIntoView({ block: 'center' }));
   await capture('form-keyboard-open');
   await page.setViewportSize(viewport);
 
@@ -78,7 +79,8 @@ test('photos', async ({ phone, page, capture }) => {
   for (let number = 10; number > 2; number--) await phone.tapButton(phone.t('photos.remove', { number }));
   // No real photo exceeds the limit once it is re-encoded, so the encoder's output is enlarged.
   await page.evaluate(() => {
-    HTMLCanvasElement.prototype.toBlob = (callback) => callback(new Blob([new Uint8Array(16_000_000)]));
+    HTMLCanvasElement.prototype.toBlob = (callback) =>
+      callback(new Blob([new Uint8Array(16_000_000)], { type: 'image/jpeg' }));
   });
   await pickGalleryPhoto(phone, await createRotatedJpeg(page));
   await expect(phone.getText(phone.t('photos.problem.tooLarge', { size: '15 MB' }))).toBeVisible();

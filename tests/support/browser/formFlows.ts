@@ -68,5 +68,5 @@ export async function suspendInCamera(phone: Phone): Promise<void> {
   await phone.setDevice({ cameraState: 'suspended' });
   await phone.tapButton(phone.t('photos.origin.camera'));
   await expect(phone.getButton(phone.t('photos.origin.gallery'))).toBeDisabled();
-  await phone.page.evaluate(() => window.previewControl.waitForIdleStorage());
+  await phone.waitUntilSettled();
 }

@@ -1,13 +1,16 @@
 import { expect } from '@playwright/test';
 
 import { drawObject } from './drawingFlows';
-import { getTextField, openEditForm, saveForm, takePhoto } from './formFlows';
+import { getObjectSheet, getTextField, openEditForm, saveForm, takePhoto } from './formFlows';
 import type { Phone } from './Phone';
 
 type Position = [number, number];
 
 /** Goes from the map to the project list. */
 export async function closeProject(phone: Phone): Promise<void> {
+  await phone.waitUntilSettled();
+  // With an object sheet open, the first tap on Back only closes the sheet.
+  if (await getObjectSheet(phone).isVisible()) await phone.tapButton(phone.t('common.back'));
   await phone.tapButton(phone.t('common.back'));
   await expect(phone.page.getByRole('heading', { name: phone.t('common.tabs.projects') })).toBeVisible();
 }

@@ -8,12 +8,3 @@ export async function copyDemoTiles(project) {
     [project.id],
   );
 }
-
-/** Returns the position of the demo hydrant that is nearest to the main square. */
-export async function findCentralHydrant(): Promise<[number, number]> {
-  const [{ geometry }] = await queryDatabase(
-    `SELECT ST_AsGeoJSON(geometry)::json AS geometry FROM feature_object
-     WHERE layer_id = 'rete-idrica.idranti' ORDER BY geometry <-> ST_Point(11.1, 46.05, 4326) LIMIT 1`,
-  );
-  return geometry.coordinates;
-}

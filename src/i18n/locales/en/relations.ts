@@ -8,7 +8,8 @@ export default {
     underTap: 'Several objects are here. Choose one.',
     distance: '{{distance}} away',
     confirm: 'Link',
-    noneNearby: 'Nothing to link within {{distance}}. Move the map and tap an object further away.',
+    noneNearby: 'Nothing to link within {{distance}}',
+    lookFurther: 'Move the map and tap an object further away.',
   },
   rejection: {
     duplicateLink: 'These objects are already linked.',

@@ -8,7 +8,8 @@ export default {
     underTap: 'Qui ci sono più oggetti. Scegline uno.',
     distance: 'a {{distance}}',
     confirm: 'Collega',
-    noneNearby: 'Niente da collegare entro {{distance}}. Sposta la mappa e tocca un oggetto più lontano.',
+    noneNearby: 'Niente da collegare entro {{distance}}',
+    lookFurther: 'Sposta la mappa e tocca un oggetto più lontano.',
   },
   rejection: {
     duplicateLink: 'Questi oggetti sono già collegati.',

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
   },
   image: { width: PHOTO_TILE_SIZE, height: PHOTO_TILE_SIZE },
-  missingText: { textAlign: 'center' },
+  missingText: { paddingHorizontal: spacing.xs, textAlign: 'center' },
 });

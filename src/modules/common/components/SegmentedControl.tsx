@@ -22,7 +22,7 @@ export default function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, hasError && styles.invalidTrack]}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -31,7 +31,11 @@ export default function SegmentedControl<Value>({
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isSelected && styles.selectedSegment,
+              value === null && index > 0 && styles.dividedSegment,
+            ]}
           >
             <AppText variant="label" color={isSelected ? colors.accent : colors.textSecondary}>
               {option.label}
@@ -60,5 +64,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.card - 2,
   },
+  dividedSegment: { borderRadius: 0, borderLeftWidth: 2, borderLeftColor: colors.page },
   selectedSegment: { backgroundColor: colors.card, ...shadows.card },
 });

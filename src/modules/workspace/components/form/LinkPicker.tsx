@@ -2,11 +2,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, shadows, spacing } from '../../../../config/theme';
+import { colors, radius, shadows } from '../../../../config/theme';
 import type { Geometry, Layer } from '../../../../types/domain';
 import { computeBounds, getOutline } from '../../../../utils/bounds';
-import { AppText, Banner, Button, Screen } from '../../../common/components';
-import { useFormat } from '../../../common/hooks/useFormat';
+import { Button, Screen } from '../../../common/components';
 import GeometryShape from '../../../map/components/GeometryShape';
 import MapControls from '../../../map/components/MapControls';
 import ProjectMap from '../../../map/components/ProjectMap';
@@ -15,7 +14,8 @@ import type { MapCamera, ObjectSummary, Viewport } from '../../../map/types';
 import { findNearestPosition, getGeometryCenter } from '../../../map/utils/geometryDistance';
 import LinkCandidateList, { type LinkCandidate } from '../../../relations/components/LinkCandidateList';
 import { getLinkRejection } from '../../../relations/utils/linkRules';
-import { NEARBY_RADIUS_METERS, useLinkCandidates } from '../../hooks/useLinkCandidates';
+import { useLinkCandidates } from '../../hooks/useLinkCandidates';
+import LinkPickerMessage from './LinkPickerMessage';
 
 interface LinkPickerProps {
   objectId: string;
@@ -28,7 +28,6 @@ interface LinkPickerProps {
 
 export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds, onPick, onCancel }: LinkPickerProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const camera = useRef<MapCamera>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [tappedCandidates, setTappedCandidates] = useState<LinkCandidate[]>([]);
@@ -36,7 +35,9 @@ export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds,
   const origin = getGeometryCenter(geometry);
   const { filter, nearbyCandidates, toCandidates } = useLinkCandidates(layer, objectId, origin);
   const candidates = tappedCandidates.length > 0 ? tappedCandidates : nearbyCandidates;
+  const instruction = tappedCandidates.length > 1 ? t('relations.picker.underTap') : t('relations.picker.instruction');
   const rejection = selected && getLinkRejection({ objectId, layer, linkedObjectIds }, selected);
+  const rejectionMessage = rejection && t(`relations.rejection.${rejection}`);
 
   const handleObjectsPress = (objects: ObjectSummary[]): void => {
     const hits = toCandidates(objects);
@@ -47,12 +48,6 @@ export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds,
   const handleSelect = (candidate: LinkCandidate): void => {
     setSelected(candidate);
     camera.current?.centerOn(findNearestPosition(candidate.geometry, viewport?.center ?? origin));
-  };
-
-  const getInstruction = (): string => {
-    if (tappedCandidates.length > 1) return t('relations.picker.underTap');
-    if (candidates?.length !== 0) return t('relations.picker.instruction');
-    return t('relations.picker.noneNearby', { distance: format.formatLength(NEARBY_RADIUS_METERS) });
   };
 
   return (
@@ -66,7 +61,7 @@ export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds,
           icon="link"
           label={t('relations.picker.confirm')}
           disabled={!selected || rejection !== null}
-          disabledHint={rejection ? t(`relations.rejection.${rejection}`) : getInstruction()}
+          disabledHint={rejectionMessage ?? instruction}
           onPress={() => selected && onPick(selected.localId)}
         />
       }
@@ -93,15 +88,11 @@ export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds,
         </View>
       </View>
       <View style={styles.panel}>
-        <View style={styles.message}>
-          {rejection ? (
-            <Banner tone="warning" icon="link-off" message={t(`relations.rejection.${rejection}`)} />
-          ) : (
-            <AppText variant="detail" color={colors.textSecondary}>
-              {getInstruction()}
-            </AppText>
-          )}
-        </View>
+        <LinkPickerMessage
+          instruction={instruction}
+          rejectionMessage={rejectionMessage}
+          hasNoCandidates={candidates?.length === 0}
+        />
         <LinkCandidateList
           candidates={candidates ?? []}
           linkedObjectIds={linkedObjectIds}
@@ -124,5 +115,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.sheet,
   },
-  message: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
 });
