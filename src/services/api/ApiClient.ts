@@ -148,7 +148,7 @@ export class ApiClient {
 
   /** Tells the server what this device still holds after a run. */
   async sendDeviceReport(report: DeviceReport, signal?: AbortSignal): Promise<void> {
-    await this.send({ method: 'POST', url: '/sync/runs', data: report, signal });
+    await this.send({ method: 'POST', url: '/sync/runs', data: report, signal, expectedStatus: 204 });
   }
 
   /** Returns the last report of each member of a project. Only a lead may call it. */

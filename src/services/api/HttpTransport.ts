@@ -12,6 +12,8 @@ export interface HttpRequest<Body> extends Pick<AxiosRequestConfig, 'params' | '
   method: 'GET' | 'POST' | 'DELETE';
   url: string;
   signal?: AbortSignal;
+  /** The status of success; 204 for a route that answers with no body. */
+  expectedStatus?: 200 | 204;
   /** Tells our server's answer from a proxy's or a captive portal's. By default, any JSON object or array is ours. */
   isExpectedBody?: (body: Partial<Body>) => boolean;
 }
@@ -27,14 +29,18 @@ export class HttpTransport {
   }
 
   /** Returns the body of a successful response, or throws an `ApiError`. */
-  async send<Body>({ isExpectedBody = () => true, ...request }: HttpRequest<Body>): Promise<Body> {
+  async send<Body>({
+    expectedStatus = 200,
+    isExpectedBody = () => true,
+    ...request
+  }: HttpRequest<Body>): Promise<Body> {
     const controller = new AbortController();
     const unsubscribe = subscribeToAbort([request.signal, this.closeController.signal], () => controller.abort());
     try {
       const response = await this.sendWithRetry(request, controller.signal);
       const isJsonOrBinary = typeof response.data === 'object' && response.data !== null;
-      if (response.status === 204) return undefined as Body;
-      if (response.status === 200 && isJsonOrBinary && isExpectedBody(response.data)) return response.data as Body;
+      const isExpected = expectedStatus === 204 || (isJsonOrBinary && isExpectedBody(response.data));
+      if (response.status === expectedStatus && isExpected) return response.data as Body;
       throw createResponseError(describeRoute(request), response);
     } finally {
       unsubscribe();

@@ -5,8 +5,10 @@ import { INITIAL_SCHEMA } from './migrations/001_initial';
 /** Migration number n is at index n - 1. Append only: `user_version` counts the ones applied. */
 const MIGRATIONS = [INITIAL_SCHEMA];
 
-// Unsynced work has no other copy, so every commit is flushed to disk.
+// Unsynced work has no other copy, so every commit is flushed to disk. Without auto_vacuum, which must be set before
+// the first write, removing a project would not shrink the file.
 const PRAGMAS = `
+  PRAGMA auto_vacuum = FULL;
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;

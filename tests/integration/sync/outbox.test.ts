@@ -115,7 +115,7 @@ test('an object edited while its request is in flight stays pending with the new
   expect(await getServerObject(objectId)).toMatchObject({ version: 1, attributes: { pressure: 4 } });
 });
 
-test.each([200, 404, 409, 422, 429, 502])(
+test.each([200, 204, 404, 409, 422, 429, 502])(
   'a request answered with HTML and status %i is resent unchanged',
   async (status) => {
     const { device } = await prepareProject();

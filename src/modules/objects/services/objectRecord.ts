@@ -28,8 +28,8 @@ export interface ObjectRecord {
   localRevision: number;
   /** The version of the layer when the user last saved the object. */
   layerVersion: number | null;
-  /** The content at `serverVersion`, while an operation is pending. */
-  baseContent: ObjectContent | null;
+  /** The content and authorship at `serverVersion`, while an operation is pending. */
+  baseContent: (ObjectContent & Pick<ObjectRecord, 'updatedByName' | 'updatedAt'>) | null;
   /** The newest copy received while the object was pending or open in a form; never older than `serverVersion`. */
   serverCopy: ServerObject | null;
   request: OutboxRequest | null;

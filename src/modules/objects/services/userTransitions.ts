@@ -23,11 +23,12 @@ export function createLocalRecord(localId: string, layer: Layer, content: Object
 }
 
 function queueOperation(record: ObjectRecord, pendingOperation: PendingOperation): ObjectRecord {
+  const { content, updatedByName, updatedAt } = record;
   return {
     ...record,
     pendingOperation,
     localRevision: record.localRevision + 1,
-    baseContent: record.pendingOperation === null ? record.content : record.baseContent,
+    baseContent: record.pendingOperation === null ? { ...content, updatedByName, updatedAt } : record.baseContent,
     failure: null,
     updatedByName: null,
     updatedAt: new Date().toISOString(),
@@ -52,7 +53,10 @@ export function discardChange(record: ObjectRecord): ObjectRecord | null {
   }
   if (record.serverCopy !== null) return createRecordFromCopy(record.projectId, record.serverCopy);
   if (record.serverVersion === null) return null;
-  return { ...record, ...CLEAN_STATE, content: record.baseContent ?? record.content };
+  if (record.baseContent === null) return record;
+
+  const { updatedByName, updatedAt } = record.baseContent;
+  return { ...record, ...CLEAN_STATE, content: pickContent(record.baseContent), updatedByName, updatedAt };
 }
 
 /** Resolves a conflict by queueing a forced write on top of `shownCopy`. A newer version conflicts again. */
@@ -60,7 +64,7 @@ export function overrideServerCopy(record: ObjectRecord, shownCopy: ServerObject
   return {
     ...queueOperation(record, record.pendingOperation === 'delete' ? 'delete' : 'update'),
     serverVersion: shownCopy.serverVersion,
-    baseContent: pickContent(shownCopy),
+    baseContent: shownCopy,
     isForced: true,
     hasConflict: false,
   };

@@ -2,7 +2,6 @@ import type { ServerObject, SyncFailure } from '../../../types/domain';
 import {
   CLEAN_STATE,
   createRecordFromCopy,
-  pickContent,
   type ObjectRecord,
   type OutboxRequest,
 } from '../../objects/services/objectRecord';
@@ -25,7 +24,8 @@ export function acknowledgeRequest(
 
   if (record.localRevision !== request.localRevision) {
     const pendingOperation = record.pendingOperation === 'delete' ? 'delete' : 'update';
-    return { ...cleanRecord, pendingOperation, baseContent: request.content };
+    const baseContent = { ...request.content, updatedByName: null, updatedAt: record.updatedAt };
+    return { ...cleanRecord, pendingOperation, baseContent };
   }
   if (request.operation === 'delete') return serverCopy && createRecordFromCopy(record.projectId, serverCopy);
   return cleanRecord;
@@ -45,7 +45,7 @@ export function applyRejection(record: ObjectRecord, request: OutboxRequest, fai
 export function reconcileRestoredCopy(record: ObjectRecord, copy: ServerObject): ObjectRecord {
   const { serverVersion, pendingOperation } = record;
   const acknowledgedContent = record.baseContent ?? record.content;
-  const updatedRecord = { ...record, serverCopy: copy, hasConflict: false };
+  const updatedRecord = { ...record, serverCopy: copy };
   if (serverVersion === null || copy.serverVersion > serverVersion) return updatedRecord;
 
   const isNothingLost = !copy.deleted && areContentsEqual(acknowledgedContent, copy);
@@ -56,7 +56,7 @@ export function reconcileRestoredCopy(record: ObjectRecord, copy: ServerObject):
     ...updatedRecord,
     serverVersion: copy.serverVersion,
     pendingOperation: pendingOperation ?? 'update',
-    baseContent: pickContent(copy),
+    baseContent: copy,
     request: null,
     isForced: false,
     hasConflict: true,
