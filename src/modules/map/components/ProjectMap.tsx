@@ -8,6 +8,7 @@ import { useGpsWatch } from '../hooks/useGpsWatch';
 import { useMapScene } from '../hooks/useMapScene';
 import { useTilePackage } from '../hooks/useTilePackage';
 import type { MapCamera, ObjectFilter, ObjectSummary, Viewport } from '../types';
+import { filterDrawnObjects } from '../utils/drawnObjects';
 import { computeScreenDistance, getMaxCameraZoom } from '../utils/viewport';
 import ObjectLayer from './ObjectLayer';
 import OfflineMap, { type OfflineMapProps } from './OfflineMap';
@@ -17,6 +18,8 @@ import PositionLayer from './PositionLayer';
 const TAP_TOLERANCE = 22;
 const CLUSTER_ZOOM_STEP = 2;
 const MAX_OVERVIEW_ZOOM = 15.75;
+/** A tap on more objects of an overview zooms in, as on a cluster. */
+const MAX_LISTED_OBJECTS = 5;
 /** A map reports its maximum zoom slightly below the limit. */
 const ZOOM_TOLERANCE = 0.3;
 
@@ -62,21 +65,24 @@ export default function ProjectMap({
     onViewportSettle?.(viewport);
   };
 
-  const handlePress = (position: Position, viewport: Viewport) => {
-    onPress?.(position, viewport);
-    if (!onObjectsPress) return;
-
+  const resolveTap = async (position: Position, viewport: Viewport) => {
+    const canZoomIn = viewport.zoom < getMaxCameraZoom(tiles?.zoomMax) - ZOOM_TOLERANCE;
+    const zoomIn = (center: Position) => cameraRef.current?.centerOn(center, viewport.zoom + CLUSTER_ZOOM_STEP);
     const cluster = scene.clusters.find(
       (item) => computeScreenDistance(item.position, position, viewport) <= TAP_TOLERANCE,
     );
-    if (cluster && viewport.zoom < getMaxCameraZoom(tiles?.zoomMax) - ZOOM_TOLERANCE) {
-      cameraRef.current?.centerOn(cluster.position, viewport.zoom + CLUSTER_ZOOM_STEP);
-      return;
-    }
-    mapQueries.findObjectsNear(filter, position, TAP_TOLERANCE * viewport.metersPerPoint).then(
-      (objects) => onObjectsPress(objects, position),
-      (error: unknown) => showToast('error', getErrorMessage(error)),
-    );
+    if (cluster && canZoomIn) return zoomIn(cluster.position);
+
+    const nearObjects = await mapQueries.findObjectsNear(filter, position, TAP_TOLERANCE * viewport.metersPerPoint);
+    const objects = cluster ? nearObjects : filterDrawnObjects(nearObjects, scene);
+    if (objects.length > MAX_LISTED_OBJECTS && viewport.zoom < MAX_OVERVIEW_ZOOM && canZoomIn) return zoomIn(position);
+    return onObjectsPress?.(objects, position);
+  };
+
+  const handlePress = (position: Position, viewport: Viewport) => {
+    onPress?.(position, viewport);
+    if (onObjectsPress)
+      resolveTap(position, viewport).catch((error: unknown) => showToast('error', getErrorMessage(error)));
   };
 
   if (tiles === undefined) return null;

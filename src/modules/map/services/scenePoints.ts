@@ -10,6 +10,11 @@ import { buildSql, selectRows } from './sqlFragment';
 
 /** A cell two levels below the zoom is 64 to 128 density-independent pixels wide. */
 const CELL_LEVEL_OFFSET = 2;
+const DISTRICT_ZOOM = 15.5;
+/** From here, points cluster only if they would exceed the marker budget. */
+const UNCLUSTERED_ZOOM = 17.5;
+const MAX_SPARSE_CELL_POINTS = 4;
+const MAX_DENSE_CELL_RATIO = 0.3;
 
 interface UnsyncedRow {
   code: number;
@@ -20,9 +25,12 @@ interface UnsyncedRow {
 type Cell = CellRow & Partial<UnsyncedRow>;
 
 /** Returns, in order of preference, how many points a cell may hold and still show them one by one. */
-function listClusterThresholds(zoom: number): number[] {
-  if (zoom >= 17.5) return [Infinity, 4, 1];
-  return zoom >= 15.5 ? [4, 1] : [1];
+function listClusterThresholds(cells: Cell[], zoom: number): number[] {
+  const denseCellCount = cells.filter((cell) => cell.objectCount > MAX_SPARSE_CELL_POINTS).length;
+  // Loose points between many clusters read as noise.
+  const isSparse = zoom >= DISTRICT_ZOOM && denseCellCount <= cells.length * MAX_DENSE_CELL_RATIO;
+  const thresholds = isSparse ? [MAX_SPARSE_CELL_POINTS, 1] : [1];
+  return zoom >= UNCLUSTERED_ZOOM ? [Infinity, ...thresholds] : thresholds;
 }
 
 /** Counts the markers, badges included, if each cell with more than `threshold` points becomes a cluster. */
@@ -57,7 +65,7 @@ export async function readScenePoints(
 ): Promise<Pick<MapScene, 'points' | 'clusters'>> {
   for (let level = Math.floor(zoom) + CELL_LEVEL_OFFSET; ; level -= 1) {
     const cells = await readCells(database, filter, { level, codes: listCellCodes(projectBounds(bounds), level) });
-    const threshold = listClusterThresholds(zoom).find((count) => countMarkers(cells, count) <= maxMarkerCount);
+    const threshold = listClusterThresholds(cells, zoom).find((count) => countMarkers(cells, count) <= maxMarkerCount);
     if (threshold === undefined) continue;
 
     const openCodes = cells.filter((cell) => cell.objectCount <= threshold).map((cell) => cell.code);
