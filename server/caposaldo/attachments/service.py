@@ -53,11 +53,14 @@ def store_attachment(
 
 
 def find_missing_attachment_ids(session: Session, project_id: str, attachment_ids: list[UUID]) -> list[UUID]:
-    """Return the ids that have not been uploaded. Raise if one belongs to another project."""
+    """Return the ids that have not been uploaded. Raise if one belongs to another project.
+
+    The uploaded ones stay locked until commit, so that the clean-up job cannot remove them in the meantime.
+    """
     if not attachment_ids:
         return []
     statement = select(Attachment.id, Attachment.project_id).where(col(Attachment.id).in_(attachment_ids))
-    project_ids = dict(session.exec(statement).all())
+    project_ids = dict(session.exec(statement.with_for_update(read=True, key_share=True)).all())
     for attachment_id, owner_project_id in project_ids.items():
         if owner_project_id != project_id:
             raise NotFoundError("attachment", attachment_id)

@@ -1,3 +1,4 @@
+from sqlalchemy import bindparam
 from sqlmodel import Session, select
 
 from caposaldo.auth.google import GoogleIdentity
@@ -5,6 +6,9 @@ from caposaldo.auth.models import User
 from caposaldo.auth.tokens import SessionClaims
 from caposaldo.core.database import get_current_time
 from caposaldo.core.errors import CodedError
+
+# This runs on every request, so it is built once.
+_USER_BY_ID = select(User).where(User.id == bindparam("user_id"))
 
 
 def authenticate_identity(session: Session, identity: GoogleIdentity) -> User:
@@ -24,7 +28,7 @@ def authenticate_identity(session: Session, identity: GoogleIdentity) -> User:
 
 
 def get_licensed_user(session: Session, claims: SessionClaims) -> User:
-    user = session.get(User, claims.user_id)
+    user = session.scalar(_USER_BY_ID, {"user_id": claims.user_id})
     if user is None:
         raise CodedError("licence", cause="the account is unknown", email=None, userId=str(claims.user_id))
     _require_licence(user)

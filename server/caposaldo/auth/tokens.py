@@ -1,6 +1,7 @@
 """Session tokens. A token only names the user; access is checked in the database on every request."""
 
 from datetime import timedelta
+from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -33,5 +34,6 @@ def decode_session_token(token: str, secret: SecretStr) -> SessionClaims:
     return SessionClaims(UUID(claims["sub"]), claims.get("google_sub"))
 
 
+@cache
 def _load_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.from_secret(secret.get_secret_value(), ALGORITHM)

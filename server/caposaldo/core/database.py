@@ -6,8 +6,6 @@ from pathlib import Path
 from typing import Any, cast
 
 import psycopg
-from alembic import command
-from alembic.config import Config
 from sqlalchemy import Engine, event, make_url
 from sqlmodel import Session, create_engine
 
@@ -55,9 +53,9 @@ def get_current_time() -> datetime:
     return datetime.now(UTC)
 
 
-def build_alembic_config(database_url: str) -> Config:
-    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
-
-
 def migrate_database(database_url: str) -> None:
-    command.upgrade(build_alembic_config(database_url), "head")
+    # Importing Alembic would add 0.3 s to every other command.
+    from alembic.command import upgrade
+    from alembic.config import Config
+
+    upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url}), "head")

@@ -2,13 +2,13 @@
 
 import logging
 
-from pythonjsonlogger.orjson import OrjsonFormatter
+from pythonjsonlogger.json import JsonFormatter
 
 
 def configure_logging() -> None:
     """Write one JSON object per record to standard error."""
     handler = logging.StreamHandler()
-    handler.setFormatter(OrjsonFormatter(["levelname", "name", "message"], timestamp=True))
+    handler.setFormatter(JsonFormatter(["levelname", "name", "message"], timestamp=True))
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
     # Uvicorn's own handler would print an unexpected error's traceback as plain text.
     uvicorn_logger = logging.getLogger("uvicorn")

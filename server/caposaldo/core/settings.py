@@ -2,8 +2,10 @@
 
 from typing import Annotated, TypeVar
 
-from pydantic import BeforeValidator, Field, SecretStr, ValidationError
+from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 from caposaldo.core.errors import InputError
 
@@ -12,10 +14,20 @@ def _split_commas(value: object) -> object:
     return [item.strip() for item in value.split(",") if item.strip()] if isinstance(value, str) else value
 
 
+def _check_database_url(value: str) -> str:
+    try:
+        is_valid = make_url(value).drivername in ("postgresql", "postgres")
+    except (ArgumentError, ValueError):
+        is_valid = False
+    if not is_valid:
+        raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE")
+    return value
+
+
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    database_url: Annotated[str, AfterValidator(_check_database_url)]
 
 
 class StorageSettings(DatabaseSettings):

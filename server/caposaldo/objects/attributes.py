@@ -3,7 +3,7 @@
 import re
 import reprlib
 import sys
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Iterator, Sequence
 from datetime import date
 
 from caposaldo.core.errors import CodedError, ErrorCode, ErrorParam
@@ -15,10 +15,23 @@ MAX_SAFE_INTEGER = 2**53 - 1
 _UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 
-def find_attribute_errors(fields_by_key: Mapping[str, FieldDefinition], attributes: Attributes) -> list[CodedError]:
-    """Return at most one error per field, in schema order, and then one per unknown key."""
-    errors = [error for key, field in fields_by_key.items() if (error := find_value_error(field, attributes.get(key)))]
-    return errors + [CodedError("unknownField", field=key) for key in attributes if key not in fields_by_key]
+def find_attribute_errors(
+    fields: Sequence[FieldDefinition], attribute_rows: Sequence[Attributes]
+) -> Iterator[tuple[int, CodedError]]:
+    """Yield (row index, error). A row has at most one error per field, in schema order, then one per unknown key."""
+    for field in fields:
+        values = [attributes.get(field.key) for attributes in attribute_rows]
+        # A large import repeats most values, so each is checked once. Its type keeps True apart from 1.
+        distinct_values = set(zip(map(type, values), values, strict=True))
+        if any(find_value_error(field, value) for _, value in distinct_values):
+            yield from (
+                (index, error) for index, value in enumerate(values) if (error := find_value_error(field, value))
+            )
+
+    known_keys = {field.key for field in fields}
+    for index, attributes in enumerate(attribute_rows):
+        if not known_keys.issuperset(attributes):
+            yield from ((index, CodedError("unknownField", field=key)) for key in attributes if key not in known_keys)
 
 
 def find_value_error(field: FieldDefinition, value: AttributeValue) -> CodedError | None:

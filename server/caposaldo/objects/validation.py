@@ -12,8 +12,6 @@ def find_object_errors(
 ) -> dict[int, list[CodedError]]:
     """Return the errors of each invalid object, by index. An attribute error has the param `field`."""
     errors = {index: [error] for index, error in find_geometry_errors(geometries, layer.geometry_type).items()}
-    fields_by_key = {field.key: field for field in layer.fields}
-    for index, attributes in enumerate(attribute_rows):
-        if attribute_errors := find_attribute_errors(fields_by_key, attributes):
-            errors.setdefault(index, []).extend(attribute_errors)
+    for index, error in find_attribute_errors(layer.fields, attribute_rows):
+        errors.setdefault(index, []).append(error)
     return errors

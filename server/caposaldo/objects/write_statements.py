@@ -15,13 +15,16 @@ INCOMING_COLUMN_TYPES = {
 # An id that the table lacks is inserted whatever its version: a device resends such objects after a restore.
 # The statement returns the number of rows written, which is short if an object was not at its base version.
 _WRITE = """
-WITH incoming AS NOT MATERIALIZED ({source}),
+WITH incoming AS MATERIALIZED (
+    -- The lookup ends before the first insert. Interleaved, it could scan the growing table once for each row.
+    SELECT source.*, previous.layer_id AS previous_layer_id, previous.deleted AS was_deleted
+    FROM ({source}) AS source LEFT JOIN feature_object previous USING (id)
+),
 counter AS (
     UPDATE project
     SET last_change_number = last_change_number + %(write_count)s::integer,
         object_count = object_count + (
-            SELECT count(*) FILTER (WHERE NOT incoming.deleted) - count(*) FILTER (WHERE NOT previous.deleted)
-            FROM incoming LEFT JOIN feature_object previous USING (id)
+            SELECT count(*) FILTER (WHERE NOT deleted) - count(*) FILTER (WHERE NOT was_deleted) FROM incoming
         )
     WHERE id = %(project_id)s
     RETURNING last_change_number - %(write_count)s::integer AS change_offset, clock_timestamp() AS write_time
@@ -35,7 +38,7 @@ inserted AS (
         attributes::jsonb, attachment_ids, gps_accuracy_meters,
         deleted, %(author_id)s::uuid, %(author_name)s, write_time, %(author_name)s, write_time
     FROM incoming, counter
-    WHERE NOT EXISTS (SELECT FROM feature_object WHERE id = incoming.id)
+    WHERE previous_layer_id IS NULL
     RETURNING id
 ),
 updated AS (
@@ -46,7 +49,7 @@ updated AS (
         updated_by_id = %(author_id)s::uuid, updated_by_name = %(author_name)s, updated_at = write_time
     FROM incoming, counter
     WHERE feature_object.id = incoming.id AND feature_object.version = incoming.version - 1
-        AND layer_id = %(layer_id)s
+        AND previous_layer_id = %(layer_id)s
     RETURNING feature_object.id
 ),
 superseded AS (
@@ -59,7 +62,7 @@ superseded AS (
         updated_by_id, updated_by_name, updated_at
     FROM feature_object JOIN updated USING (id)
 )
-SELECT (SELECT count(*) FROM inserted) + (SELECT count(*) FROM updated)
+SELECT (SELECT count(*) FROM updated) + (SELECT count(*) FROM inserted)
 """
 
 _COLUMN_DEFINITIONS = ", ".join(f"{name} {sql_type}" for name, sql_type in INCOMING_COLUMN_TYPES.items())

@@ -8,10 +8,10 @@ from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-import orjson
 import shapely
 from geoalchemy2.shape import to_shape
 from psycopg.errors import UniqueViolation
+from pydantic_core import to_json
 from shapely.geometry.base import BaseGeometry
 from sqlmodel import Session
 
@@ -102,7 +102,7 @@ def _build_rows(writes: Sequence[ObjectWrite]) -> Iterator[tuple[object, ...]]:
             write.id,
             write.version,
             wkb,
-            orjson.dumps(write.attributes).decode(),
+            to_json(write.attributes).decode(),
             list(write.attachment_ids),
             write.gps_accuracy_meters,
             write.deleted,

@@ -80,6 +80,8 @@ def _attempt_operation(session: Session, operation: Operation, decide: Decide) -
     try:
         decision = decide(None if project_id is None else ObjectState(layer_id, version, deleted))
     except CodedError as error:
+        if error.status_code != 422:
+            raise
         decision = Decision(error.status_code, ErrorBody.model_validate(error))
 
     # The response is stored first, so that the write, which locks the project's counter, comes last.

@@ -24,7 +24,6 @@ def apply_write(session: Session, user: User, request: ObjectWriteRequest, force
     """Create or update an object, and commit. `force` allows replacing a tombstone, never a newer version."""
     layer = get_granted_layer(session, user, request.project_id, request.layer_id)
     operation = Operation(request.operation_id, user, layer, request.local_id)
-    missing_attachment_ids = find_missing_attachment_ids(session, layer.project_id, request.attachment_ids)
 
     def decide_write(state: ObjectState | None) -> Decision:
         if state and state.layer_id != layer.id:
@@ -32,8 +31,8 @@ def apply_write(session: Session, user: User, request: ObjectWriteRequest, force
         if state and (state.version != request.base_version or (state.deleted and not force)):
             return _decide_conflict(session, request.local_id, request.base_version)
         write = _build_validated_write(layer, request)
-        response = _build_response(operation.id, write.id, write.version, missing_attachment_ids)
-        return Decision(200, response, write)
+        missing_ids = find_missing_attachment_ids(session, layer.project_id, request.attachment_ids)
+        return Decision(200, _build_response(operation.id, write.id, write.version, missing_ids), write)
 
     return run_operation(session, operation, decide_write)
 

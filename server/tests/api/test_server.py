@@ -7,10 +7,11 @@ import sys
 
 import pytest
 from alembic import command
+from alembic.config import Config
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url
 
-from caposaldo.core.database import build_alembic_config
+from caposaldo.core.database import ALEMBIC_CONFIG_PATH
 from caposaldo.core.limits import MAX_JSON_BODY_BYTES
 from caposaldo.main import create_app
 from caposaldo.openapi import OPENAPI_PATH
@@ -94,8 +95,7 @@ def test_request_log_holds_neither_token_nor_query(operator_client, caplog):
 
 
 def test_migrations_match_the_models(database_url, capsys):
-    config = build_alembic_config(database_url)
-    config.stdout = sys.stdout
+    config = Config(ALEMBIC_CONFIG_PATH, stdout=sys.stdout, attributes={"database_url": database_url})
 
     command.check(config)
 
