@@ -44,7 +44,7 @@ test('download', async ({ phone, page, capture }) => {
 });
 
 test('download with little storage', async ({ phone, capture }) => {
-  await phone.setDevice({ storageCapacityBytes: 11_000_000 });
+  await phone.setDevice({ storageCapacityBytes: 10_300_000 });
   await openDownloadScreen(phone, DEMO_EMAILS.operator, 'Parchi e alberi');
   await selectMaxZoom(phone, 18);
   await capture('download-low-storage');

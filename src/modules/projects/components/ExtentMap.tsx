@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -23,7 +23,7 @@ interface ExtentMapProps {
 }
 
 /** The project's extent on a few temporary tiles: the native map cannot send the session token to fetch its own. */
-export default function ExtentMap({ project, basemap }: ExtentMapProps) {
+function ExtentMap({ project, basemap }: ExtentMapProps) {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const { Polygon } = usePlatform().map;
@@ -67,6 +67,9 @@ export default function ExtentMap({ project, basemap }: ExtentMapProps) {
     </View>
   );
 }
+
+// The screen renders again for each downloaded tile.
+export default memo(ExtentMap);
 
 /** Returns undefined while loading, and null if there are no tiles to show. */
 function useOverviewTiles(projectId: string, basemap: Basemap | undefined): OverviewTiles | null | undefined {

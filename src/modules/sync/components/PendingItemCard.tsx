@@ -54,12 +54,14 @@ export default function PendingItemCard({ item, hasDiscardAction = false }: Pend
   const title = isRelation ? `${getTitle(object)} – ${getTitle(linkedObject)}` : getTitle(object);
   const kindLabel = t(`sync.kind.${kind}`);
   const reason = getReason();
+  // The state takes the badge, and the title alone would read as a failure of the object itself.
+  const hasKindInSubtitle = reason !== null && (isRelation || kind === 'photo');
 
   return (
     <Card testID="pending-item" style={styles.card}>
       <ListRow
         title={title}
-        subtitle={[reason && kindLabel, object?.layer.name, item.projectName].filter(Boolean).join(' · ')}
+        subtitle={[hasKindInSubtitle && kindLabel, object?.layer.name, item.projectName].filter(Boolean).join(' · ')}
         trailing={
           reason ? (
             <SyncStateBadge syncState={conflict ? 'conflict' : 'error'} />
