@@ -64,6 +64,7 @@ module.exports = defineConfig([
     rules: restrictImports(...PRODUCT_IMPORT_PATTERNS, NATIVE_MAP_PATTERN, SERVICE_IMPORT_PATTERN),
   },
   { files: ['src/platform/**/*.{ts,tsx}'], ignores: TEST_FILES, rules: restrictImports(...PRODUCT_IMPORT_PATTERNS) },
-  // Playwright names the continuation of a fixture `use`, which the rule takes for React's hook.
-  { files: ['tests/**/*.ts'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright names the continuation of a fixture `use`, which the rule takes for React's hook, and it
+  // requires a destructuring pattern even in a fixture without dependencies.
+  { files: ['tests/**/*.ts'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);

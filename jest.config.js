@@ -16,6 +16,7 @@ function createComponentProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     // These run in plain Node: under jest-expo, axios uses a mocked fetch that resolves every request.

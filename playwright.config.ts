@@ -21,6 +21,7 @@ export default defineConfig({
   globalSetup: './tests/support/browser/globalSetup.ts',
   outputDir: `test-results/${process.env.TEST_RUN_ID}`,
   forbidOnly: Boolean(process.env.CI),
+  workers: 2,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

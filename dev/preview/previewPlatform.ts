@@ -1,6 +1,6 @@
 import { cryptoProvider } from '../../src/platform/native/cryptoProvider';
 import type { DevicePlatform } from '../../src/platform/types';
-import { requestTestIdToken } from '../shared/testSignIn';
+import { requestTestIdToken } from '../auth/testSignIn';
 import { openDatabase } from './device/database';
 import DatePicker from './device/DatePicker';
 import { useDeviceState } from './device/deviceState';

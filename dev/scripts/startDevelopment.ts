@@ -2,7 +2,11 @@ import concurrently from 'concurrently';
 
 import { EXPO_OFFLINE_ENVIRONMENT, requirePython, ROOT_DIRECTORY } from './environment';
 
-const { API_HOST = '127.0.0.1', API_PORT = '8000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+const API_HOST = process.env.API_HOST ?? '127.0.0.1';
+const API_PORT = process.env.API_PORT ?? '8000';
+const METRO_PORT = process.env.METRO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
+
 const apiUrl = `http://${API_HOST === '0.0.0.0' ? '127.0.0.1' : API_HOST}:${API_PORT}`;
 const env = { ...EXPO_OFFLINE_ENVIRONMENT, EXPO_PUBLIC_DEV_API_URL: apiUrl };
 const pythonPath = requirePython();

@@ -7,7 +7,7 @@ import { cryptoProvider } from './native/cryptoProvider';
 import { fileStorage } from './native/fileStorage';
 import { googleTokenProvider } from './native/googleTokenProvider';
 import IosDatePicker from './native/IosDatePicker';
-import { locationSource } from './native/locationSource';
+import { createLocationSource } from './native/locationSource';
 import { createNetworkStatus } from './native/networkStatus';
 import { photoSource } from './native/photoSource';
 import { secureStorage } from './native/secureStorage';
@@ -25,7 +25,7 @@ export function createNativePlatform(apiBaseUrl: string): DevicePlatform {
     map: { MapView, UrlTile, Marker, Polyline, Polygon, Circle },
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     networkStatus: createNetworkStatus(),
-    location: locationSource,
+    location: createLocationSource(),
     photoSource,
     googleTokenProvider,
   };

@@ -74,7 +74,7 @@ export interface GpsFix {
 export type LocationAvailability = 'available' | 'approximate' | 'off' | 'denied';
 
 export interface LocationSource {
-  /** Returns whether positions can be read, asking for the permission if it was never asked for. */
+  /** Returns whether positions can be read, asking for a missing permission once per launch. */
   requestAvailability(): Promise<LocationAvailability>;
   /** Reports about one fix per second. No fix follows a call to `onError`. */
   watchPosition(onFix: (fix: GpsFix) => void, onError: () => void): Promise<Unsubscribe>;

@@ -9,6 +9,7 @@ import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import { RELEASE_ENVIRONMENT, runExpo } from './runExpo';
 
 const APPLICATION_ID = 'app.caposaldo.field';
+const DEVELOPMENT_CLIENT_KEY = 'NSLocalNetworkUsageDescription';
 const PERMISSION_TEXT_KEYS = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
@@ -82,7 +83,11 @@ describe('the iOS property list', () => {
   test('asks only for the camera, the photo library and the position in use', () => {
     const keys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-    expect(keys.sort()).toEqual(PERMISSION_TEXT_KEYS);
+    expect(keys.filter((key) => key !== DEVELOPMENT_CLIENT_KEY).sort()).toEqual(PERMISSION_TEXT_KEYS);
+  });
+
+  test("loses the development client's local network permission in a release build", () => {
+    expect(readProjectFile('ios/Caposaldo.xcodeproj/project.pbxproj')).toContain(`Delete :${DEVELOPMENT_CLIENT_KEY}`);
   });
 
   test.each(PERMISSION_TEXT_KEYS)('translates %s into Italian', (key) => {

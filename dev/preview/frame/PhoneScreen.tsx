@@ -2,7 +2,7 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useEffect } from 'react';
 
 import App from '../../../App';
-import TestAccountChooser from '../../shared/TestAccountChooser';
+import TestAccountChooser from '../../auth/TestAccountChooser';
 import { useDeviceState } from '../device/deviceState';
 import { previewPlatform } from '../previewPlatform';
 

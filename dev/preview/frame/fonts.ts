@@ -1,9 +1,9 @@
-const ROBOTO_URLS: Record<number, string> = {
-  400: require('@fontsource/roboto/files/roboto-latin-400-normal.woff2'),
-  500: require('@fontsource/roboto/files/roboto-latin-500-normal.woff2'),
-  600: require('@fontsource/roboto/files/roboto-latin-600-normal.woff2'),
-  700: require('@fontsource/roboto/files/roboto-latin-700-normal.woff2'),
-};
+import regularUrl from '@fontsource/roboto/files/roboto-latin-400-normal.woff2';
+import mediumUrl from '@fontsource/roboto/files/roboto-latin-500-normal.woff2';
+import semiBoldUrl from '@fontsource/roboto/files/roboto-latin-600-normal.woff2';
+import boldUrl from '@fontsource/roboto/files/roboto-latin-700-normal.woff2';
+
+const ROBOTO_URLS = { 400: regularUrl, 500: mediumUrl, 600: semiBoldUrl, 700: boldUrl };
 
 /** Gives the preview Android's system font. */
 export function loadRoboto(): void {
