@@ -1,9 +1,13 @@
 import type { Position } from 'geojson';
 import { Geodesic } from 'geographiclib-geodesic';
 
+import { getCoordinatePair } from './positions';
+
 const FULL_CIRCLE_DEGREES = 360;
 
-function solveInverse([startLongitude, startLatitude]: Position, [endLongitude, endLatitude]: Position) {
+function solveInverse(start: Position, end: Position) {
+  const [startLongitude, startLatitude] = getCoordinatePair(start);
+  const [endLongitude, endLatitude] = getCoordinatePair(end);
   // The default output mask always includes both values, although the library types them as optional.
   const { s12 = 0, azi1 = 0 } = Geodesic.WGS84.Inverse(startLatitude, startLongitude, endLatitude, endLongitude);
   return { distanceMeters: s12, azimuthDegrees: azi1 };
@@ -11,7 +15,7 @@ function solveInverse([startLongitude, startLatitude]: Position, [endLongitude, 
 
 function measurePositions(positions: Position[], isPolyline: boolean) {
   const polygon = Geodesic.WGS84.Polygon(isPolyline);
-  for (const [longitude, latitude] of positions) polygon.AddPoint(latitude, longitude);
+  for (const [longitude, latitude] of positions.map(getCoordinatePair)) polygon.AddPoint(latitude, longitude);
   const { perimeter, area = 0 } = polygon.Compute(false, true);
   return { lengthMeters: perimeter, areaSquareMeters: Math.abs(area) };
 }
@@ -27,11 +31,8 @@ export function computeBearing(start: Position, end: Position): number {
 }
 
 /** Returns the position that lies `distanceMeters` from the origin along `bearingDegrees`. */
-export function computeDestination(
-  [longitude, latitude]: Position,
-  bearingDegrees: number,
-  distanceMeters: number,
-): Position {
+export function computeDestination(origin: Position, bearingDegrees: number, distanceMeters: number): Position {
+  const [longitude, latitude] = getCoordinatePair(origin);
   const { lon2 = longitude, lat2 = latitude } = Geodesic.WGS84.Direct(
     latitude,
     longitude,

@@ -1,5 +1,7 @@
 import type { Position } from 'geojson';
 
+import { getCoordinatePair } from './positions';
+
 const METERS_PER_DEGREE = 111_320;
 /** The server stores nine decimals, about 0.1 mm. */
 const COORDINATE_SCALE = 1e9;
@@ -11,19 +13,22 @@ export function arePositionsEqual(first: Position, second: Position): boolean {
 }
 
 /** Rounds as the server does, so that the device validates the coordinates that the server will store. */
-export function roundPosition([longitude, latitude]: Position): Position {
-  return [
-    Math.round(longitude * COORDINATE_SCALE) / COORDINATE_SCALE,
-    Math.round(latitude * COORDINATE_SCALE) / COORDINATE_SCALE,
-  ];
+export function roundPosition(position: Position): Position {
+  return position.map((coordinate) => Math.round(coordinate * COORDINATE_SCALE) / COORDINATE_SCALE);
+}
+
+/** Returns the offset of `end` from `start` in the units of the coordinates. */
+export function subtractPositions(end: Position, start: Position): { x: number; y: number } {
+  const [startX, startY] = getCoordinatePair(start);
+  const [endX, endY] = getCoordinatePair(end);
+  return { x: endX - startX, y: endY - startY };
 }
 
 /** Returns the offset of `target` from `origin` in metres, on a plane that is accurate at street scale. */
 export function computePlanarOffset(origin: Position, target: Position): { east: number; north: number } {
-  return {
-    east: (target[0] - origin[0]) * METERS_PER_DEGREE * Math.cos((origin[1] * Math.PI) / 180),
-    north: (target[1] - origin[1]) * METERS_PER_DEGREE,
-  };
+  const [, latitude] = getCoordinatePair(origin);
+  const { x, y } = subtractPositions(target, origin);
+  return { east: x * METERS_PER_DEGREE * Math.cos((latitude * Math.PI) / 180), north: y * METERS_PER_DEGREE };
 }
 
 /** A fast approximation for hit tests. Displayed measurements use the ellipsoid instead. */
@@ -33,7 +38,9 @@ export function computePlanarDistance(origin: Position, target: Position): numbe
 }
 
 export function interpolatePosition([start, end]: Segment, fraction: number): Position {
-  return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
+  const [longitude, latitude] = getCoordinatePair(start);
+  const { x, y } = subtractPositions(end, start);
+  return [longitude + x * fraction, latitude + y * fraction];
 }
 
 /** Returns the position on `segment` that is nearest to `position`. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { GeometryType } from '../../../types/domain';
 import { computeArea, computeLength, computePerimeter } from '../../../utils/geodesy';
+import { getCoordinatePair } from '../../../utils/positions';
 import { useFormat } from '../../common/hooks/useFormat';
 import { MIN_VERTEX_COUNTS } from '../rules/geometryValidation';
 import { isSelfIntersecting, listPositions } from '../rules/sketchGeometry';
@@ -16,18 +17,19 @@ interface SketchReadoutProps extends Sketch {
 function SketchReadout({ geometryType, rings, selectedVertex }: SketchReadoutProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [vertices] = rings;
-  if (vertices.length === 0) {
+  const [vertices = []] = rings;
+  const [firstVertex] = vertices;
+  if (!firstVertex) {
     return <ReadoutText title={t(`drawing.readout.empty.${geometryType}`)} detail={t('drawing.readout.emptyHint')} />;
   }
 
   if (geometryType === 'point') {
-    const { position, gpsAccuracyMeters } = vertices[0];
+    const { position, gpsAccuracyMeters } = firstVertex;
     const source =
       gpsAccuracyMeters === null
         ? t('drawing.readout.placedByHand')
         : t('drawing.readout.gpsAccuracy', { accuracy: format.formatLength(gpsAccuracyMeters) });
-    return <ReadoutText title={format.formatCoordinates(position[0], position[1])} detail={source} />;
+    return <ReadoutText title={format.formatCoordinates(...getCoordinatePair(position))} detail={source} />;
   }
 
   const positions = listPositions(vertices);
@@ -35,7 +37,7 @@ function SketchReadout({ geometryType, rings, selectedVertex }: SketchReadoutPro
 
   const describeVertices = (): string => {
     if (selectedVertex) {
-      const total = rings[selectedVertex.ringIndex].length;
+      const total = rings[selectedVertex.ringIndex]?.length;
       return t('drawing.readout.selectedVertex', { number: selectedVertex.vertexIndex + 1, total });
     }
     const vertexCount = t('drawing.readout.vertexCount', { count: rings.flat().length });

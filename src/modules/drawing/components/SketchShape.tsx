@@ -19,7 +19,7 @@ interface SketchShapeProps {
 function SketchShape({ geometryType, rings, isClosed }: SketchShapeProps) {
   const { Polygon, Polyline } = usePlatform().map;
   const paths = rings.map((ring) => ring.map((vertex) => toLatLng(vertex.position)));
-  const [exterior, ...holes] = paths;
+  const [exterior = [], ...holes] = paths;
   const isPolygon = geometryType === 'polygon' && exterior.length >= 3;
 
   return (
@@ -37,7 +37,7 @@ function SketchShape({ geometryType, rings, isClosed }: SketchShapeProps) {
         paths.map((path, ringIndex) => (
           <Polyline
             key={ringIndex}
-            coordinates={isPolygon && (isClosed || ringIndex > 0) ? [...path, path[0]] : path}
+            coordinates={isPolygon && (isClosed || ringIndex > 0) ? [...path, ...path.slice(0, 1)] : path}
             strokeColor={colors.accent}
             strokeWidth={4}
             zIndex={SKETCH_Z_INDEX}

@@ -21,8 +21,8 @@ export function useTrackRecovery(): void {
     resumeDrawing(session);
     // The track's form may have been recovered too, and has to stay in front of the map.
     navigation.dispatch((state) => {
-      const [tabsRoute, ...otherRoutes] = state.routes;
-      const routes = [tabsRoute, workspaceRoute, ...otherRoutes.filter((route) => route.name !== 'Workspace')];
+      const upperRoutes = state.routes.slice(1).filter((route) => route.name !== 'Workspace');
+      const routes = [...state.routes.slice(0, 1), workspaceRoute, ...upperRoutes];
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
   });

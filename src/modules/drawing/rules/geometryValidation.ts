@@ -3,7 +3,13 @@ import { kinks } from '@turf/kinks';
 import type { Position } from 'geojson';
 
 import type { GeometryType, Geometry } from '../../../types/domain';
-import { closeRing, countDistinctPositions, listSegments, roundPosition } from '../../../utils/planarGeometry';
+import {
+  closeRing,
+  countDistinctPositions,
+  listSegments,
+  roundPosition,
+  subtractPositions,
+} from '../../../utils/planarGeometry';
 
 export type GeometryError = 'tooFewVertices' | 'selfIntersection' | 'invalidHole';
 
@@ -17,7 +23,7 @@ function findIntersections(rings: Position[][]): Position[] {
 
 /** `kinks` skips parallel edges, so it misses an edge that runs back along the previous one. */
 function hasReversingEdge(closedRing: Position[]): boolean {
-  const edges = listSegments(closedRing).map(([start, end]) => ({ x: end[0] - start[0], y: end[1] - start[1] }));
+  const edges = listSegments(closedRing).map(([start, end]) => subtractPositions(end, start));
   return edges.some((edge, index) => {
     const nextEdge = edges[(index + 1) % edges.length] ?? edge;
     const crossProduct = edge.x * nextEdge.y - edge.y * nextEdge.x;

@@ -7,10 +7,10 @@ function listNeighbours(session: DrawingSession): (Position | undefined)[] {
   const isPolygon = session.geometryType === 'polygon';
   if (!session.selectedVertex) {
     const vertices = getMainVertices(session);
-    return [vertices.at(-1)?.position, isPolygon && vertices.length > 1 ? vertices[0].position : undefined];
+    return [vertices.at(-1)?.position, isPolygon && vertices.length > 1 ? vertices[0]?.position : undefined];
   }
   const { ringIndex, vertexIndex } = session.selectedVertex;
-  const ring = session.rings[ringIndex];
+  const ring = session.rings[ringIndex] ?? [];
   return [vertexIndex - 1, vertexIndex + 1].map(
     (index) => ring[isPolygon ? (index + ring.length) % ring.length : index]?.position,
   );

@@ -45,5 +45,5 @@ export function isOnCurrentVertex(session: DrawingSession, { center, metersPerPo
 /** Returns the first vertex once the drawing can return to it, so that a loop closes exactly. */
 export function getClosingPosition(session: DrawingSession): Position | null {
   const vertices = getMainVertices(session);
-  return session.tool === 'add' && vertices.length >= 3 ? vertices[0].position : null;
+  return session.tool === 'add' && vertices.length >= 3 ? (vertices[0]?.position ?? null) : null;
 }
