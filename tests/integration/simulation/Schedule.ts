@@ -18,7 +18,8 @@ const KILL_PROBABILITY = 0.04;
 const MAX_EFFECTS_BEFORE_KILL = 25;
 
 const ACTION_WEIGHTS = {
-  startSync: 9,
+  startSync: 8,
+  retryFailedSync: 3,
   stopSync: 1,
   createObject: 2,
   editObject: 8,
@@ -114,11 +115,12 @@ export class Schedule {
 
   private async runAction(user: SimulatedUser): Promise<void> {
     const chosenAction = this.random.pickWeighted(ACTION_WEIGHTS);
-    const isSyncAction = chosenAction === 'startSync' || chosenAction === 'stopSync';
+    const isSyncAction = chosenAction.endsWith('Sync');
     const action = user.openForm && !isSyncAction ? 'closeObjectForm' : chosenAction;
     this.log.push(`${user.device.session.user.displayName}: ${action}`);
     try {
       if (action === 'startSync') this.startSync(user.device);
+      else if (action === 'retryFailedSync') this.startSync(user.device, { onlyFailed: true });
       else if (action === 'stopSync') await user.device.services.sync.stop();
       else await user[action]();
     } catch (error) {
@@ -126,10 +128,10 @@ export class Schedule {
     }
   }
 
-  private startSync(device: TestDevice): void {
+  private startSync(device: TestDevice, options = {}): void {
     const { process } = device;
     const run = device
-      .sync()
+      .sync(options)
       .then((result) => notStrictEqual(result.interruption, 'device'))
       .catch((error) => process.isKilled || this.errors.push(error))
       .finally(() => this.activeRuns.delete(run));

@@ -42,8 +42,7 @@ export class PullService {
     }
   }
 
-  /** Stores one page and its cursor. */
-  async storePage(transaction: Transaction, projectId: string, page: ObjectPage): Promise<void> {
+  private async storePage(transaction: Transaction, projectId: string, page: ObjectPage): Promise<void> {
     const isAfterRestore = await isReconciling(transaction, projectId);
     const pageIds = [...page.objects, ...page.relations].map((item) => item.serverId);
     const unconfirmedIds = isAfterRestore ? await confirmIds(transaction, projectId, pageIds) : new Set<string>();
