@@ -1,5 +1,6 @@
 """Entry point of the `caposaldo` command, and its one error handler."""
 
+import gc
 import sys
 from collections.abc import Sequence
 from importlib import import_module
@@ -25,6 +26,8 @@ _MODULE_BY_GROUP = {
 
 
 def main() -> None:
+    # Loading libraries and importing rows allocate many long-lived objects, which the default threshold rescans often.
+    gc.set_threshold(200_000)
     sys.exit(run_command(sys.argv[1:]))
 
 

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import any_, exists, func, union_all
+from sqlalchemy import exists, func, union_all
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -12,14 +12,16 @@ from caposaldo.core.storage import MediaStorage
 from caposaldo.objects.models import FeatureObject, ObjectRevision
 
 UNREFERENCED_UPLOAD_LIFETIME = timedelta(days=30)
+_MAX_DELETIONS_PER_RUN = 10_000
 
 
 def remove_unreferenced_uploads(session: Session, storage: MediaStorage) -> None:
     """Delete the old uploads that no version of any object lists. Commits."""
     query = _build_expired_upload_query()
     # An object write locks the uploads that it lists. The second query sees the writes that committed meanwhile.
-    locked_ids = [attachment.id for attachment in session.exec(query.with_for_update(of=Attachment, skip_locked=True))]
-    attachments = session.exec(query.where(Attachment.id == any_(locked_ids))).all() if locked_ids else []
+    candidates = session.exec(query.limit(_MAX_DELETIONS_PER_RUN).with_for_update(of=Attachment, skip_locked=True))
+    locked_ids = [attachment.id for attachment in candidates]
+    attachments = session.exec(query.where(col(Attachment.id).in_(locked_ids))).all()
     for attachment in attachments:
         session.delete(attachment)
     session.commit()

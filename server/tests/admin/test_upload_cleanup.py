@@ -3,6 +3,7 @@ from uuid import UUID
 
 import pytest
 
+from caposaldo.attachments.service import find_missing_attachment_ids
 from caposaldo.jobs.celery_app import create_celery_app
 from caposaldo.tables import Attachment
 from tests.support.api import build_write, create_object, delete_object, push_write, update_object, upload_photo
@@ -80,3 +81,12 @@ def test_photo_of_a_deleted_object_is_kept(upload_old_photo, clean_uploads, oper
     clean_uploads()
 
     assert is_served(operator_client, attachment)
+
+
+def test_upload_that_an_uncommitted_write_has_checked_is_kept(session, upload_old_photo, clean_uploads, storage):
+    attachment = upload_old_photo()
+    find_missing_attachment_ids(session, attachment.project_id, [attachment.id])
+
+    clean_uploads()
+
+    assert storage.has_file(attachment.storage_key)
