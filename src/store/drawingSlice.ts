@@ -17,7 +17,8 @@ export const createDrawingSlice: SliceCreator<DrawingSlice> = () => (set, get) =
   const setSession = (drawingSession: DrawingSession | null): void => {
     const { account, drawingSession: previousSession } = get();
     set({ drawingSession });
-    if (account) void replaceTrackRecord(account.services.recovery, previousSession, drawingSession);
+    // A failed write leaves the track in memory, and the next vertex writes all of it again.
+    if (account) replaceTrackRecord(account.services.recovery, previousSession, drawingSession).catch(console.warn);
   };
 
   return {

@@ -23,7 +23,7 @@ test.beforeEach(async ({ phone }) => {
 });
 
 test('drawing a polygon', async ({ phone, capture }) => {
-  await phone.setGpsFix(buildPosition(95, -45));
+  await phone.setGpsFix(buildPosition(-60, -10));
   await startDrawing(phone, 'Aree di rispetto');
   await capture('drawing-empty');
 

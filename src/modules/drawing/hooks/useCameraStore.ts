@@ -10,7 +10,13 @@ export function useCameraStore(): Pick<DrawingController, 'cameraStore' | 'handl
   const [cameraStore] = useState(() => createStore<CameraState>(() => ({ camera: null, throttledCamera: null })));
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  useEffect(() => () => clearTimeout(timerRef.current), []);
+  useEffect(
+    () => () => {
+      clearTimeout(timerRef.current);
+      timerRef.current = undefined;
+    },
+    [],
+  );
 
   const handleCameraChange = useCallback(
     (camera: DrawingCamera) => {
