@@ -10,7 +10,6 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pyarrow as pa
 from pyogrio.errors import DataLayerError, DataSourceError
 from sqlmodel import Session
-from xlsxwriter.exceptions import FileCreateError
 
 from caposaldo.core.errors import InputError
 from caposaldo.core.settings import StorageSettings, load_settings
@@ -51,7 +50,7 @@ def stage_output(output_path: Path, result: ExportResult) -> Iterator[Path]:
             result.paths = [
                 path.replace(output_path.with_name(path.name)) for path in sorted(Path(directory).iterdir())
             ]
-    except (OSError, DataLayerError, DataSourceError, FileCreateError) as error:
+    except (OSError, DataLayerError, DataSourceError) as error:
         raise InputError(f"Cannot write {output_path}: {getattr(error, 'strerror', None) or error}.") from None
 
 

@@ -50,12 +50,14 @@ def match_field_columns(table: SourceTable, fields: Sequence[FieldDefinition]) -
     name_tests: list[NameTest] = [is_exact_key, is_key, is_key_or_label]
     if table.has_truncated_names:
         name_tests.append(is_truncated_name)
+    # An export names a system column _version if the layer has a field called version.
+    candidates = [column for column in table.columns if not column.name.startswith("_")]
     columns: dict[str, SourceColumn] = {}
     for name_test in name_tests:
         pairs = [
             (field.key, column)
             for field in fields
-            for column in table.columns
+            for column in candidates
             if field.key not in columns and column not in columns.values() and name_test(column.name, field)
         ]
         for key, column in pairs:

@@ -1,7 +1,7 @@
 from collections.abc import Callable, Coroutine
 from typing import Annotated, Any
 
-from fastapi import Depends, Path, Request, Response
+from fastapi import Depends, HTTPException, Path, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.routing import APIRoute
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBasic, HTTPBasicCredentials, HTTPBearer
@@ -33,10 +33,12 @@ class OgcRoute(APIRoute):
                 cause = "; ".join(f"{detail['loc'][-1]}: {detail['msg']}" for detail in error.errors())
                 response = build_error_response(InputError(cause))
                 response.status_code = 400
+            except HTTPException:
+                response = build_error_response(CodedError("unauthenticated", cause="malformed Basic credentials"))
             except CodedError as error:
                 response = build_error_response(error)
-                if response.status_code == 401:
-                    response.headers["WWW-Authenticate"] = 'Basic realm="Caposaldo"'
+            if response.status_code == 401:
+                response.headers["WWW-Authenticate"] = 'Basic realm="Caposaldo"'
             return response
 
         return handle_ogc_request

@@ -1,5 +1,5 @@
 import csv
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from zipfile import ZipFile
 
 import pyogrio
@@ -73,6 +73,14 @@ def test_workbook_cell_stays_text(session, hydrants, operator_client, tmp_path, 
     cell = load_workbook(export_file(session, [hydrants], tmp_path / "export.xlsx"))["hydrants"]["B2"]
 
     assert (cell.value, cell.data_type) == (text, "s")
+
+
+def test_gdal_reads_the_workbook_with_its_types(session, hydrants, operator_client, tmp_path):
+    create_object(operator_client, hydrants, attributes={"code": "007", "pressure": 1.5, "inspected": "2024-02-01"})
+
+    [row] = read_dataset_rows(export_file(session, [hydrants], tmp_path / "export.xlsx"), "hydrants")
+
+    assert (row["code"], row["pressure"], row["inspected"]) == ("007", 1.5, date(2024, 2, 1))
 
 
 def test_csv_text_is_not_a_formula(session, hydrants, operator_client, tmp_path):

@@ -28,6 +28,8 @@ TEXTS = [
     "#N/A",
     "1.234",
     "<r>a&b</r>",
+    "_x0041_",
+    "a\x1bb\r\nc",
 ]
 ATTRIBUTE_ROWS = [
     {"code": "A", "kind": "pillar", "pressure": 1.234, "couplings": 0, "inspected": "1899-03-29", "accessible": False},

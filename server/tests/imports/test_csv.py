@@ -3,7 +3,7 @@ import pytest
 from caposaldo.core.errors import InputError
 from caposaldo.projects.fields import FieldDefinition
 from tests.support.exchange import find_row_errors, import_file, list_attributes, list_geometries, write_text
-from tests.support.factories import create_layer
+from tests.support.factories import build_field, create_layer
 
 EXPECTED = {"code": "007 città €", "pressure": 1.5, "inspected": "2024-02-01", "accessible": True}
 ITALIAN_LINES = [
@@ -80,6 +80,19 @@ def test_unquoted_delimiter_does_not_shift_values(session, hydrants, path):
 
     assert row_number == 2
     assert "more values than the header" in cause
+
+
+def test_exported_system_column_does_not_fill_the_field_of_its_name(session, project, path):
+    layer = create_layer(session, project, "meters", fields=[build_field("version", "text")])
+
+    import_file(session, layer, write_text(path, "_version,x,y", "3,11,46"))
+
+    assert list_attributes(session, layer) == [{}]
+
+
+def test_text_in_another_encoding_is_refused(session, hydrants, path):
+    with pytest.raises(InputError, match="Save it again as UTF-8"):
+        import_file(session, hydrants, write_text(path, "code,x,y", "Forlì,11,46", encoding="cp850"))
 
 
 def test_unknown_column_is_named_in_a_notice(session, hydrants, path):

@@ -18,6 +18,10 @@ def test_missing_key_gets_a_basic_challenge(client, project):
     assert response.headers["WWW-Authenticate"].startswith("Basic")
 
 
+def test_malformed_basic_credentials_are_401(client, project):
+    assert client.get(COLLECTIONS, headers={"Authorization": "Basic ???"}).status_code == 401
+
+
 def test_session_token_is_not_a_key(operator_client):
     assert operator_client.get(COLLECTIONS).status_code == 401
 

@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Any
 
-import orjson
+from pydantic_core import from_json, to_json
 
 from caposaldo.core.errors import InputError
 from caposaldo.imports.readers.selection import TableSelector
@@ -19,7 +19,7 @@ def build_feature_table(document: dict[str, Any]) -> SourceTable:
     return SourceTable(
         columns=[SourceColumn(name, [values.get(name, ABSENT) for values in properties]) for name in names],
         row_numbers=list(range(1, len(features) + 1)),
-        geometry_column=SourceColumn("geometry", [orjson.dumps(item) if item else None for item in geometries]),
+        geometry_column=SourceColumn("geometry", [to_json(item) if item else None for item in geometries]),
         geometry_encoding="geojson",
         crs=document["crs"]["properties"]["name"] if document.get("crs") else None,
     )
@@ -27,8 +27,8 @@ def build_feature_table(document: dict[str, Any]) -> SourceTable:
 
 def read_geojson(path: Path, _selector: TableSelector) -> SourceTable:
     try:
-        return build_feature_table(orjson.loads(decode_text(path.read_bytes())))
-    except orjson.JSONDecodeError as error:
+        return build_feature_table(from_json(decode_text(path.read_bytes())))
+    except ValueError as error:
         raise InputError(f"{path.name} is not valid JSON: {error}.") from None
     except (AttributeError, KeyError, TypeError):
         raise InputError(f"{path.name} is not a GeoJSON FeatureCollection.") from None

@@ -1,6 +1,13 @@
+from caposaldo.core.errors import InputError
+
+
 def decode_text(content: bytes) -> str:
     """Decode UTF-8, UTF-16 with a byte order mark, or the Windows-1252 that Italian Excel and ArcGIS write."""
     # Loaded here because it takes 0.1 s, and most GIS files need no decoding.
     from bs4.dammit import UnicodeDammit
 
-    return UnicodeDammit(content, user_encodings=["utf-8", "windows-1252"]).unicode_markup or ""
+    decoded = UnicodeDammit(content, user_encodings=["utf-8", "windows-1252"])
+    is_supported = str(decoded.original_encoding).startswith(("utf-", "windows-1252"))
+    if decoded.contains_replacement_characters or not is_supported:
+        raise InputError("The file's text is neither UTF-8 nor Windows-1252. Save it again as UTF-8.")
+    return decoded.unicode_markup or ""

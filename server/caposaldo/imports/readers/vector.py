@@ -31,14 +31,22 @@ def decode_latin_1(cell: object) -> object:
     return decode_text(cell.encode(LATIN_1)) if isinstance(cell, str) and not cell.isascii() else cell
 
 
+def has_part(path: Path, suffix: str) -> bool:
+    return path.with_suffix(suffix).exists() or path.with_suffix(suffix.upper()).exists()
+
+
+def list_layers(path: Path) -> list[tuple[Path, str, str | None]]:
+    """Return the path, name and geometry type of each layer."""
+    for suffix in (".shx", ".dbf") if path.suffix.lower() == ".shp" else ():
+        if not has_part(path, suffix):
+            raise InputError(f"{path.stem}{suffix} is missing. A Shapefile needs its .shp, .shx and .dbf files.")
+    return [(path, name, geometry_type) for name, geometry_type in pyogrio.list_layers(path)]
+
+
 def read_layer(path: Path, layer_name: str) -> SourceTable:
     is_shapefile = path.suffix.lower() == ".shp"
-    is_latin_1 = False
-    if is_shapefile:
-        if not any(path.with_suffix(suffix).exists() for suffix in (".dbf", ".DBF")):
-            raise InputError(f"{path.stem}.dbf is missing. A Shapefile needs its .shp, .shx and .dbf files.")
-        # Without a .cpg file GDAL assumes Latin-1, but such files really hold Windows-1252 or UTF-8.
-        is_latin_1 = not any(path.with_suffix(suffix).exists() for suffix in (".cpg", ".CPG"))
+    # Without a .cpg file GDAL assumes Latin-1, but such files really hold Windows-1252 or UTF-8.
+    is_latin_1 = is_shapefile and not has_part(path, ".cpg")
     encoding = LATIN_1 if is_latin_1 else None
     # The Arrow reader is several times faster for attributes, but only the other one turns curves into segments.
     _, attributes = pyogrio.read_arrow(
@@ -61,9 +69,7 @@ def read_datasets(paths: list[Path], selector: TableSelector) -> SourceTable:
     try:
         # pyogrio warns when it drops M values, which the import does not store.
         with warnings.catch_warnings(action="ignore", category=UserWarning):
-            layers = [
-                (path, name, geometry_type) for path in paths for name, geometry_type in pyogrio.list_layers(path)
-            ]
+            layers = [layer for path in paths for layer in list_layers(path)]
             if not layers:
                 raise InputError("The file holds no Shapefile or GeoPackage layer.")
             spatial_indexes = [index for index, (_, _, geometry_type) in enumerate(layers) if geometry_type]
