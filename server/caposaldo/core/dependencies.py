@@ -22,6 +22,9 @@ async def open_session(request: Request) -> AsyncIterator[Session]:
         session = create_session(request.app.state.engine)
         try:
             yield session
+            # A read also ends with a commit, because psycopg discards its prepared statements on rollback.
+            if session.in_transaction():
+                await run_in_threadpool(session.commit)
         finally:
             if session.in_transaction():
                 await run_in_threadpool(session.close)

@@ -6,8 +6,9 @@ from fastapi import Depends
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
-from caposaldo.auth.dependencies import CurrentUser
+from caposaldo.auth.dependencies import CurrentClaims
 from caposaldo.auth.models import User
+from caposaldo.auth.service import get_licensed_user
 from caposaldo.core.dependencies import SessionDep
 from caposaldo.core.errors import NotFoundError
 from caposaldo.core.schemas import Identifier
@@ -32,7 +33,7 @@ def is_project_granted(session: Session, user: User, project_id: str) -> bool:
     return session.scalar(_GRANTED_PROJECT, _build_parameters(user, project_id=project_id)) is not None
 
 
-def get_granted_project(session: SessionDep, user: CurrentUser, project_id: Identifier) -> Project:
+def get_granted_project(session: Session, user: User, project_id: str) -> Project:
     project = session.scalar(_GRANTED_PROJECT, _build_parameters(user, project_id=project_id))
     if project is None:
         raise NotFoundError("project", project_id)
@@ -50,4 +51,8 @@ def _build_parameters(user: User, **parameters: str) -> dict[str, object]:
     return {"user_id": user.id, "organization_id": user.organization_id, **parameters}
 
 
-GrantedProject = Annotated[Project, Depends(get_granted_project)]
+def authorize_project(claims: CurrentClaims, session: SessionDep, project_id: Identifier) -> Project:
+    return get_granted_project(session, get_licensed_user(session, claims), project_id)
+
+
+GrantedProject = Annotated[Project, Depends(authorize_project)]

@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID, uuid4
 
+from pydantic import TypeAdapter
 from sqlalchemy import ARRAY, BigInteger, Dialect, Double, Text, TypeDecorator
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
@@ -11,6 +12,8 @@ from caposaldo.projects.fields import FieldDefinition
 
 GeometryType = Literal["point", "line", "polygon"]
 LayerColor = Literal["red", "orange", "yellow", "green", "teal", "purple", "pink", "brown"]
+
+_FIELD_LIST_ADAPTER = TypeAdapter(list[FieldDefinition])
 
 
 class Project(SQLModel, table=True):
@@ -40,7 +43,7 @@ class FieldDefinitionList(TypeDecorator[list[FieldDefinition]]):
         return [field.model_dump(exclude_defaults=True) for field in value or []]
 
     def process_result_value(self, value: Any, dialect: Dialect) -> list[FieldDefinition]:
-        return [FieldDefinition.model_validate(field) for field in value or []]
+        return _FIELD_LIST_ADAPTER.validate_python(value or [])
 
 
 class Layer(SQLModel, table=True):
