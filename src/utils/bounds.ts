@@ -1,16 +1,18 @@
 import type { LineString, Point, Polygon, Position } from 'geojson';
 
+import type { CoordinatePair } from './positions';
+
 export type Bounds = [minLongitude: number, minLatitude: number, maxLongitude: number, maxLatitude: number];
 
 /** Returns the vertices of a point, a line or a polygon's outer ring. */
 export function getOutline(geometry: Point | LineString | Polygon): Position[] {
   if (geometry.type === 'Point') return [geometry.coordinates];
-  return geometry.type === 'LineString' ? geometry.coordinates : geometry.coordinates[0];
+  return geometry.type === 'LineString' ? geometry.coordinates : (geometry.coordinates[0] ?? []);
 }
 
 export function computeBounds(positions: Position[]): Bounds {
   const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const position of positions) {
+  for (const position of positions as CoordinatePair[]) {
     if (position[0] < bounds[0]) bounds[0] = position[0];
     if (position[1] < bounds[1]) bounds[1] = position[1];
     if (position[0] > bounds[2]) bounds[2] = position[0];
@@ -19,7 +21,7 @@ export function computeBounds(positions: Position[]): Bounds {
   return bounds;
 }
 
-export function getBoundsCenter(bounds: Bounds): Position {
+export function getBoundsCenter(bounds: Bounds): CoordinatePair {
   return [(bounds[0] + bounds[2]) / 2, (bounds[1] + bounds[3]) / 2];
 }
 

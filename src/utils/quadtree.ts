@@ -1,6 +1,7 @@
 import type { Position } from 'geojson';
 
 import type { Bounds } from './bounds';
+import { getCoordinatePair, type CoordinatePair } from './positions';
 
 /**
  * A quadtree over Web Mercator. A cell of level n is the map tile of zoom n. A cell's code interleaves the bits of
@@ -30,11 +31,12 @@ export interface WorldBox {
 export type CodeRange = [number, number];
 
 export function projectToWorld(position: Position): WorldPoint {
-  const latitude = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, position[1]));
-  return { x: position[0] / 360 + 0.5, y: 0.5 - Math.atanh(Math.sin((latitude * Math.PI) / 180)) / (2 * Math.PI) };
+  const pair = getCoordinatePair(position);
+  const latitude = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, pair[1]));
+  return { x: pair[0] / 360 + 0.5, y: 0.5 - Math.atanh(Math.sin((latitude * Math.PI) / 180)) / (2 * Math.PI) };
 }
 
-export function unprojectFromWorld({ x, y }: WorldPoint): Position {
+export function unprojectFromWorld({ x, y }: WorldPoint): CoordinatePair {
   return [(x - 0.5) * 360, (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI];
 }
 

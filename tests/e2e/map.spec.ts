@@ -3,6 +3,7 @@ import { expect, test } from '../support/browser/e2eTest';
 import { getObjectSheet, getTextField, saveForm } from '../support/browser/formFlows';
 import { searchAddress, toggleLayer, waitForGpsStatus } from '../support/browser/mapFlows';
 import { downloadProject, openProject, signInAndOpenProject } from '../support/browser/projectFlows';
+import { closeProject } from '../support/browser/syncFlows';
 import { buildLine, buildPoint, buildPolygon, getPosition, listGridOffsets } from '../support/mapGeometry';
 
 const HYDRANT_POSITION = getPosition([40, 60]);
@@ -123,6 +124,8 @@ test('reopens with the same view and layers after a restart', async ({ phone, pa
   await openMap(phone, project);
   await phone.setCamera(HYDRANT_POSITION, 18.5);
   await toggleLayer(phone, 'Pipes');
+  await closeProject(phone);
+  await openProject(phone, project.name);
 
   await phone.launch();
   await openProject(phone, project.name);

@@ -48,21 +48,22 @@ export const CLUSTER_BADGE_IMAGES: Record<BadgeState, ImageRequireSource> = {
   error: require('../../../assets/markers/cluster-badge-error.png'),
 };
 
-const CLUSTER_IMAGES: Record<number, ImageRequireSource> = {
-  2: require('../../../assets/markers/cluster-2.png'),
-  3: require('../../../assets/markers/cluster-3.png'),
-  4: require('../../../assets/markers/cluster-4.png'),
-  5: require('../../../assets/markers/cluster-5.png'),
-  6: require('../../../assets/markers/cluster-6.png'),
-  7: require('../../../assets/markers/cluster-7.png'),
-  8: require('../../../assets/markers/cluster-8.png'),
-  9: require('../../../assets/markers/cluster-9.png'),
-  10: require('../../../assets/markers/cluster-10.png'),
-  100: require('../../../assets/markers/cluster-100.png'),
-  1000: require('../../../assets/markers/cluster-1000.png'),
-};
+const PAIR_CLUSTER_IMAGE: ImageRequireSource = require('../../../assets/markers/cluster-2.png');
+
+const LARGER_CLUSTER_IMAGES: { minCount: number; image: ImageRequireSource }[] = [
+  { minCount: 1000, image: require('../../../assets/markers/cluster-1000.png') },
+  { minCount: 100, image: require('../../../assets/markers/cluster-100.png') },
+  { minCount: 10, image: require('../../../assets/markers/cluster-10.png') },
+  { minCount: 9, image: require('../../../assets/markers/cluster-9.png') },
+  { minCount: 8, image: require('../../../assets/markers/cluster-8.png') },
+  { minCount: 7, image: require('../../../assets/markers/cluster-7.png') },
+  { minCount: 6, image: require('../../../assets/markers/cluster-6.png') },
+  { minCount: 5, image: require('../../../assets/markers/cluster-5.png') },
+  { minCount: 4, image: require('../../../assets/markers/cluster-4.png') },
+  { minCount: 3, image: require('../../../assets/markers/cluster-3.png') },
+];
 
 /** Returns the image labelled 2 to 9, 10+, 100+ or 1k+. */
 export function getClusterImage(objectCount: number): ImageRequireSource {
-  return CLUSTER_IMAGES[[1000, 100, 10].find((step) => objectCount >= step) ?? objectCount];
+  return LARGER_CLUSTER_IMAGES.find(({ minCount }) => objectCount >= minCount)?.image ?? PAIR_CLUSTER_IMAGE;
 }

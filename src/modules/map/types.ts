@@ -2,6 +2,7 @@ import type { Position } from 'geojson';
 
 import type { FeatureObject, Geometry, Layer, LayerColor } from '../../types/domain';
 import type { Bounds } from '../../utils/bounds';
+import type { CoordinatePair } from '../../utils/positions';
 
 /** The size of a map view in density-independent pixels. */
 export interface MapSize {
@@ -11,7 +12,7 @@ export interface MapSize {
 
 export interface Viewport extends MapSize {
   bounds: Bounds;
-  center: Position;
+  center: CoordinatePair;
   /** Fractional; at a whole zoom a tile is 256 density-independent pixels wide. */
   zoom: number;
   /** Ground distance of one density-independent pixel at the centre. */

@@ -59,7 +59,7 @@ export default memo(function GeometryShape({
     );
   }
 
-  const [outline, ...holes] = geometry.coordinates.map((ring) => ring.map(toLatLng));
+  const [outline = [], ...holes] = geometry.coordinates.map((ring) => ring.map(toLatLng));
   return (
     <>
       <Polygon

@@ -3,7 +3,7 @@ import type { Position } from 'geojson';
 import type { Database } from '../../../services/database';
 import { CLUSTER_LEVELS } from '../../../services/database/objectIndex/indexSchema';
 import type { Layer } from '../../../types/domain';
-import { expandBounds, type Bounds } from '../../../utils/bounds';
+import { computeBounds, expandBounds } from '../../../utils/bounds';
 import { computeDestination, computeDistance } from '../../../utils/geodesy';
 import { computePlanarDistance } from '../../../utils/planarGeometry';
 import type { MapScene, NearbyObject, ObjectFilter, Viewport } from '../types';
@@ -49,9 +49,8 @@ export class MapQueryService {
   /** Returns the objects within `radiusMeters`: points, then lines and polygons, each group nearest first. */
   async findObjectsNear(filter: ObjectFilter, position: Position, radiusMeters: number): Promise<NearbyObject[]> {
     const { pointFilter, shapeFilter } = splitFilter(filter);
-    const [west, south] = computeDestination(position, 225, radiusMeters * Math.SQRT2);
-    const [east, north] = computeDestination(position, 45, radiusMeters * Math.SQRT2);
-    const bounds: Bounds = [west, south, east, north];
+    const corners = [45, 225].map((bearing) => computeDestination(position, bearing, radiusMeters * Math.SQRT2));
+    const bounds = computeBounds(corners);
 
     const readNearObjects = async (source: SqlFragment): Promise<NearbyObject[]> => {
       const rows = await selectRows<SummaryRow>(

@@ -5,7 +5,7 @@ import { CLUSTER_LEVELS } from '../../../services/database/objectIndex/indexSche
 import type { Layer } from '../../../types/domain';
 import { getDescendantRanges, MAX_CELL_LEVEL, type CodeRange } from '../../../utils/quadtree';
 import { buildCellQuery, type CellRow, type CellSet } from './cellQueries';
-import { buildSquaredDistance } from './objectSql';
+import { buildSquaredDistance, getLongitudeScale } from './objectSql';
 import { buildSql, selectRows } from './sqlFragment';
 
 /** Sorting this many times the required objects costs less than another query to narrow the area. */
@@ -50,7 +50,7 @@ export async function findNearestArea(
         FROM (${buildCellQuery({ layers }, area, level)}) ORDER BY squaredDistance`,
     );
     // No object is further from its cell's mean position than the cell's diagonal.
-    const diagonal = Math.SQRT2 * (360 / 2 ** level) * Math.cos((origin[1] * Math.PI) / 180);
+    const diagonal = Math.SQRT2 * (360 / 2 ** level) * getLongitudeScale(origin);
     radius = Math.min(radius, getCoveringDistance(cells, objectCount) + diagonal);
     const nearCells = cells.filter((cell) => cell.squaredDistance <= (radius + diagonal) ** 2);
     area = { level, codes: nearCells.map((cell) => cell.code) };

@@ -51,12 +51,11 @@ async function findCandidateIds(database: Database, terms: string[]): Promise<nu
   const intersection = usefulTerms
     .map(({ term }) => buildTermQuery(buildSql`${term}`))
     .reduce((first, second) => buildSql`${first} INTERSECT ${second}`);
-  const [{ rowIds }] = await selectRows<{ rowIds: string }>(
+  const rows = await selectRows<{ rowId: number }>(
     database,
-    buildSql`SELECT json_group_array(DISTINCT row_id) AS rowIds FROM (${intersection} LIMIT ${MAX_CANDIDATES + 1})`,
+    buildSql`SELECT DISTINCT row_id AS rowId FROM (${intersection}) LIMIT ${MAX_CANDIDATES + 1}`,
   );
-  const candidateIds = JSON.parse(rowIds) as number[];
-  return candidateIds.length > MAX_CANDIDATES ? null : candidateIds;
+  return rows.length > MAX_CANDIDATES ? null : rows.map((row) => row.rowId);
 }
 
 /** Returns the first `limit` matches, ordered by the distance of their centre from `origin`. */
@@ -89,7 +88,7 @@ export async function searchObjectRows(
   for (let objectCount = limit; ; objectCount *= AREA_GROWTH_FACTOR) {
     const { ranges, radius } = await findNearestArea(database, filter.layers, origin, objectCount);
     const rows = await selectNearest(buildCellSource(filter, ranges));
-    const isPageComplete = rows.length === limit && rows[limit - 1].squaredDistance <= radius ** 2;
+    const isPageComplete = rows.length === limit && rows.every((row) => row.squaredDistance <= radius ** 2);
     if (isPageComplete || radius === Infinity) return rows;
   }
 }

@@ -5,6 +5,7 @@ import type { Position } from 'geojson';
 import { MAX_SIZE_LEVEL } from '../../../services/database/objectIndex/indexColumns';
 import type { Attributes, Geometry, Layer, SyncState } from '../../../types/domain';
 import type { Bounds } from '../../../utils/bounds';
+import { getCoordinatePair } from '../../../utils/positions';
 import {
   getDescendantRanges,
   getFittingLevel,
@@ -78,14 +79,20 @@ export function buildBoundsCondition([west, south, east, north]: Bounds): SqlFra
     AND o.max_latitude >= ${south} AND o.min_latitude <= ${north}`;
 }
 
+/** Returns the length of a degree of longitude at `position`, in degrees of latitude. */
+export function getLongitudeScale(position: Position): number {
+  return Math.cos((getCoordinatePair(position)[1] * Math.PI) / 180);
+}
+
 /** Returns the squared distance of a position from `origin`, in degrees of latitude. */
 export function buildSquaredDistance(
   origin: Position,
   longitude: SqlFragment = CENTER_LONGITUDE,
   latitude: SqlFragment = CENTER_LATITUDE,
 ): SqlFragment {
-  const east = buildSql`((${longitude} - ${origin[0]}) * ${Math.cos((origin[1] * Math.PI) / 180)})`;
-  const north = buildSql`(${latitude} - ${origin[1]})`;
+  const [originLongitude, originLatitude] = getCoordinatePair(origin);
+  const east = buildSql`((${longitude} - ${originLongitude}) * ${getLongitudeScale(origin)})`;
+  const north = buildSql`(${latitude} - ${originLatitude})`;
   return buildSql`(${east} * ${east} + ${north} * ${north})`;
 }
 

@@ -19,11 +19,14 @@ export async function selectSceneObjects(
     database,
     buildSql`SELECT o.local_id AS localId, o.layer_id AS layerId, o.sync_state AS syncState, o.geometry FROM ${clauses}`,
   );
-  const layerColors = Object.fromEntries(layers.map((layer) => [layer.id, layer.color]));
-  return rows.map((row) => ({
-    localId: row.localId,
-    geometry: JSON.parse(row.geometry) as Geometry,
-    color: layerColors[row.layerId],
-    badge: getBadgeState(row.syncState),
-  }));
+  return layers.flatMap(({ id, color }) =>
+    rows
+      .filter((row) => row.layerId === id)
+      .map((row) => ({
+        localId: row.localId,
+        geometry: JSON.parse(row.geometry) as Geometry,
+        color,
+        badge: getBadgeState(row.syncState),
+      })),
+  );
 }

@@ -24,7 +24,8 @@ interface ShapeRow {
 
 /** Drops whole size classes, smallest first, so that an omission is even across the map. `rows` are largest first. */
 function dropSmallestShapes(rows: ShapeRow[], maxCount: number): ShapeRow[] {
-  return rows.length > maxCount ? rows.filter((row) => row.sizeLevel < rows[maxCount].sizeLevel) : rows;
+  const firstExcessRow = rows[maxCount];
+  return firstExcessRow ? rows.filter((row) => row.sizeLevel < firstExcessRow.sizeLevel) : rows;
 }
 
 /** Reads the lines and polygons to draw in `bounds`. Those with unsent changes take precedence. */

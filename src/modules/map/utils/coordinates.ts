@@ -1,8 +1,11 @@
 import type { Position } from 'geojson';
 import type { LatLng } from 'react-native-maps';
 
+import { getCoordinatePair } from '../../../utils/positions';
+
 export function toLatLng(position: Position): LatLng {
-  return { longitude: position[0], latitude: position[1] };
+  const [longitude, latitude] = getCoordinatePair(position);
+  return { longitude, latitude };
 }
 
 export function toPosition({ longitude, latitude }: LatLng): Position {

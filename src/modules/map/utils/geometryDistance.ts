@@ -13,7 +13,7 @@ export function findNearestPosition(geometry: Geometry, position: Position): Pos
   const candidates = lines
     .flatMap(listSegments)
     .map((segment) => ({ position: projectOntoSegment(position, segment) }));
-  return findNearestItem(candidates, position, Infinity)?.position ?? lines[0][0];
+  return findNearestItem(candidates, position, Infinity)?.position ?? position;
 }
 
 /** Returns the centre of the bounding box, which may lie off the geometry. */

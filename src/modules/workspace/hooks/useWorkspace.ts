@@ -54,7 +54,8 @@ export function useWorkspace(project: Project): [Workspace, RefObject<MapCamera 
     mapFilter: toObjectFilter(listFilter, layers, visibleLayers),
 
     handleObjectsPress: (objects, position) => {
-      if (objects.length === 1) focus.selectObject(objects[0].localId, position);
+      const [firstObject] = objects;
+      if (firstObject && objects.length === 1) focus.selectObject(firstObject.localId, position);
       else focus.clearSelection();
       if (objects.length > 1) setPanel({ kind: 'tappedObjects', objects, position });
     },

@@ -25,7 +25,7 @@ export function computeGuidance(fix: GpsFix, target: Geometry, thresholdMeters: 
   const destination = findNearestPosition(target, origin);
   const distanceMeters = computeDistance(origin, destination);
   const bearingDegrees = computeBearing(origin, destination);
-  const direction = DIRECTIONS[Math.round((bearingDegrees / 360) * DIRECTIONS.length) % DIRECTIONS.length];
+  const direction = DIRECTIONS[Math.round((bearingDegrees / 360) * DIRECTIONS.length)] ?? 'north';
   const isAccurate = fix.accuracyMeters > 0 && fix.accuracyMeters <= thresholdMeters;
   const hasArrived = isAccurate && distanceMeters <= ARRIVAL_RADIUS_METERS;
   return { origin, destination, distanceMeters, bearingDegrees, direction, hasArrived };

@@ -1,7 +1,7 @@
 import { MAX_CELL_LEVEL } from '../../../utils/quadtree';
 
 /** The quadtree levels that `object_clusters` holds. A level in between is summed from the next deeper one. */
-export const CLUSTER_LEVELS = [10, 12, 14, 16, 18, 20];
+export const CLUSTER_LEVELS = [10, 12, 14, 16, 18, 20] as const;
 
 /**
  * Column definitions for `objects`. `cell_code` is the deepest quadtree cell that contains the centre of the bounding
