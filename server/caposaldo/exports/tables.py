@@ -1,6 +1,7 @@
 """Reads what an export holds from the database, as streams of Arrow batches."""
 
 from collections.abc import Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from typing import Any
 
@@ -49,9 +50,12 @@ def build_select_expression(column: Column) -> sql.Composable:
 
 
 def stream_batches(session: Session, query: sql.Composed, schema: pa.Schema) -> Iterator[pa.RecordBatch]:
-    with get_driver_connection(session).cursor(name="export", binary=True) as cursor:
+    with get_driver_connection(session).cursor(name="export", binary=True) as cursor, ThreadPoolExecutor(1) as executor:
         cursor.execute(query)
-        while rows := cursor.fetchmany(BATCH_ROW_COUNT):
+        # PostgreSQL prepares the next batch while the caller writes this one.
+        next_rows = executor.submit(cursor.fetchmany, BATCH_ROW_COUNT)
+        while rows := next_rows.result():
+            next_rows = executor.submit(cursor.fetchmany, BATCH_ROW_COUNT)
             yield build_batch(rows, schema)
 
 

@@ -48,6 +48,16 @@ def test_row_has_id_author_date_and_gps_accuracy(session, hydrants, operator_cli
     assert abs(row["updated_at"] - datetime.now(UTC)) < timedelta(minutes=10)
 
 
+@pytest.mark.parametrize("name", ["export.gpkg", "export.xlsx", "export.csv"])
+def test_every_batch_is_written(session, hydrants, operator_client, tmp_path, monkeypatch, name):
+    monkeypatch.setattr("caposaldo.exports.tables.BATCH_ROW_COUNT", 2)
+    object_ids = [create_object(operator_client, hydrants) for _ in range(5)]
+
+    rows = read_dataset_rows(export_file(session, [hydrants], tmp_path / name), layer=0)
+
+    assert sorted(row["id"] for row in rows) == sorted(object_ids)
+
+
 def test_deleted_object_is_left_out(session, hydrants, operator_client, tmp_path):
     delete_object(operator_client, create_object(operator_client, hydrants), 1)
 
