@@ -30,6 +30,8 @@ function createLeafletMap(container: HTMLElement, props: MapViewProps): L.Map {
     zoomControl: false,
     attributionControl: false,
   });
+  // A flight that keeps the zoom and ends within one frame would leave the layers at their old position.
+  map.on('zoomend', () => map.fire('viewreset'));
   fitCoordinates(map, getRegionCorners(props.initialRegion), props.mapPadding ?? NO_PADDING);
   return map;
 }
