@@ -24,13 +24,14 @@ def decode_image(content: bytes) -> DecodedImage:
         with Image.open(BytesIO(content), formats=["JPEG", "PNG"]) as image:
             # Only the header has been read so far.
             if image.width * image.height > MAX_IMAGE_PIXELS:
-                raise CodedError("imageTooLarge", maxPixels=MAX_IMAGE_PIXELS)
+                raise Image.DecompressionBombError
             mime_type = "image/png" if image.format == "PNG" else "image/jpeg"
             image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
             thumbnail = BytesIO()
             ImageOps.exif_transpose(image).convert("RGB").save(thumbnail, "JPEG", quality=THUMBNAIL_JPEG_QUALITY)
     except Image.DecompressionBombError as error:
         raise CodedError("imageTooLarge", maxPixels=MAX_IMAGE_PIXELS) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # On damaged data Pillow raises anything from OSError to IndexError.
         raise CodedError("invalidImage") from error
     return DecodedImage(mime_type, thumbnail.getvalue())

@@ -73,6 +73,15 @@ def test_file_that_is_not_a_photo_returns_422(content, operator_client):
     assert (response.status_code, response.json()["code"]) == (422, "invalidImage")
 
 
+def test_photo_with_damaged_metadata_returns_422(operator_client):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "text"})
+    make_tag, resolution_tag = (tag.to_bytes(2) + b"\0\2" for tag in (ExifTags.Base.Make, ExifTags.Base.XResolution))
+    content = build_image(exif=exif).replace(make_tag, resolution_tag)
+
+    assert upload_photo(operator_client, content).json()["code"] == "invalidImage"
+
+
 def test_small_file_with_too_many_pixels_is_rejected(operator_client):
     content = BytesIO()
     Image.new("1", (8000, 8000)).save(content, "PNG")

@@ -2,6 +2,7 @@ from uuid import UUID, uuid4
 
 import pytest
 from shapely import LineString, Point
+from sqlalchemy import text
 from sqlmodel import select
 
 from caposaldo.objects.validation import find_object_errors
@@ -47,6 +48,17 @@ def test_bulk_write_does_not_overwrite_a_newer_version(operator_client, hydrants
 
     with pytest.raises(ConcurrentWriteError):
         write_objects(session, hydrants, [build_bulk_write("stale", object_id, 1)], OFFICE)
+
+
+def test_first_import_does_not_scan_the_table_once_per_row(hydrants, session, engine):
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        connection.execute(text("VACUUM ANALYZE feature_object"))
+    block_read_count = text("SELECT pg_stat_get_xact_blocks_fetched('feature_object'::regclass)")
+    initial_count = session.scalar(block_read_count)
+
+    write_objects(session, hydrants, [build_bulk_write(str(index)) for index in range(2000)], OFFICE)
+
+    assert session.scalar(block_read_count) - initial_count < 5 * 2000
 
 
 def test_validation_lists_every_error_of_every_row(hydrants):

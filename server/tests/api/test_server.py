@@ -9,7 +9,7 @@ import pytest
 from alembic import command
 from alembic.config import Config
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
 
 from caposaldo.core.database import ALEMBIC_CONFIG_PATH
 from caposaldo.core.limits import MAX_JSON_BODY_BYTES
@@ -52,6 +52,15 @@ def test_unavailable_database_returns_503_with_retry_after(settings):
     response = TestClient(app).get("/health")
 
     assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
+
+
+def test_server_recovers_after_its_connections_are_cut(operator_client, session):
+    operator_client.get("/projects").raise_for_status()
+    other_connections = "pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
+    session.exec(text(f"SELECT pg_terminate_backend(pid, 5000) FROM {other_connections}"))
+    session.get_bind().dispose()
+
+    assert [operator_client.get("/projects").status_code for _ in range(2)] == [503, 200]
 
 
 @pytest.mark.parametrize("is_chunked", [False, True])
