@@ -2,6 +2,7 @@ import {
   buildHydrant,
   buildPipe,
   createServicesWithObjects,
+  HYDRANTS,
   LAYERS,
   PIPES,
   saveObject,
@@ -26,6 +27,17 @@ test.each(['IDR-0412', 'idr0412', '412', 'idr 04', 'UNITA', 'unità piazza', "de
     expect(await searchCodes(services, text)).toEqual(['IDR-0412']);
   },
 );
+
+test('finds a choice by its label', async () => {
+  const optionLabels = { wall: { it: 'A parete', en: 'Wall-mounted' } };
+  const layer = { ...HYDRANTS, fields: [{ key: 'kind', type: 'choice', optionLabels }] };
+  const services = await createServicesWithObjects([
+    buildHydrant('H-1', [0, 0], { kind: 'wall' }),
+    buildHydrant('H-2', [5, 0], { kind: 'pillar', notes: 'near the wall' }),
+  ]);
+
+  expect(await searchCodes(services, 'parete', { filter: { layers: [layer] } })).toEqual(['H-1']);
+});
 
 test('treats quotes and wildcards as separators', async () => {
   const services = await createServicesWithObjects([buildHydrant('A-1', [0, 0]), buildHydrant('B-1', [5, 0])]);

@@ -63,12 +63,16 @@ export function selectsOnlyUnsynced({ syncState }: ObjectFilter): boolean {
   return syncState !== undefined && syncState !== 'synced';
 }
 
+export function buildChoiceCondition(fieldKey: string, options: string[]): SqlFragment {
+  return buildSql`o.attributes ->> ${`$."${fieldKey}"`} IN (SELECT value FROM json_each(${JSON.stringify(options)}))`;
+}
+
 /** Returns the conditions of `filter` other than its layers, which the source selects. */
 export function buildFilterCondition({ syncState, choices = {} }: ObjectFilter): SqlFragment {
   const conditions = [buildSql`o.sync_state <> 'deleted'`];
   if (syncState) conditions.push(SYNC_STATE_CONDITIONS[syncState]);
   for (const [fieldKey, option] of Object.entries(choices)) {
-    conditions.push(buildSql`o.attributes ->> ${`$."${fieldKey}"`} = ${option}`);
+    conditions.push(buildChoiceCondition(fieldKey, [option]));
   }
   return joinConditions(conditions);
 }
