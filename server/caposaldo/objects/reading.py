@@ -28,23 +28,25 @@ _RELATION_JSON = """concat(
 
 # One statement reads both tables and the counter, so that the page and its cursor come from one snapshot.
 _PAGE = """
-WITH page_end AS MATERIALIZED (
-    SELECT coalesce((
-        (SELECT change_number FROM feature_object WHERE {objects} ORDER BY change_number LIMIT %(limit)s)
+WITH page AS (
+    SELECT string_agg(document, ',') FILTER (WHERE is_object) AS objects,
+        string_agg(document, ',') FILTER (WHERE NOT is_object) AS relations,
+        CASE WHEN count(*) = %(limit)s THEN max(change_number) END AS full_page_end
+    FROM (
+        (SELECT change_number, true AS is_object, {object_json} AS document
+            FROM feature_object WHERE {objects} ORDER BY change_number LIMIT %(limit)s)
         UNION ALL
-        (SELECT change_number FROM relation WHERE {relations} ORDER BY change_number LIMIT %(limit)s)
-        ORDER BY change_number OFFSET %(limit)s - 1 LIMIT 1
-    ), last_change_number) AS end_number, last_change_number
-    FROM project WHERE id = %(project_id)s
+        (SELECT change_number, false, {relation_json}
+            FROM relation WHERE {relations} ORDER BY change_number LIMIT %(limit)s)
+        ORDER BY change_number LIMIT %(limit)s
+    ) AS changes
 )
 SELECT convert_to(concat(
-    '{{"objects":[',
-    (SELECT string_agg({object_json}, ',') FROM feature_object WHERE {objects} AND change_number <= end_number),
-    '],"relations":[',
-    (SELECT string_agg({relation_json}, ',') FROM relation WHERE {relations} AND change_number <= end_number),
-    '],"nextCursor":"', end_number, '","hasMore":', (end_number < last_change_number)::text, '}}'
+    '{{"objects":[', objects, '],"relations":[', relations,
+    '],"nextCursor":"', next_cursor, '","hasMore":', (next_cursor < last_change_number)::text, '}}'
 ), 'UTF8')
-FROM page_end
+FROM page, project, coalesce(full_page_end, last_change_number) AS next_cursor
+WHERE project.id = %(project_id)s
 """
 _IS_CHANGED = "project_id = %(project_id)s AND change_number > %(cursor)s"
 _IS_IN_BBOX = "ST_Intersects(geometry, ST_MakeEnvelope(%(west)s, %(south)s, %(east)s, %(north)s, 4326))"
