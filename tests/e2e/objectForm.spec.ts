@@ -73,7 +73,7 @@ test('discarding a new form returns to its drawing', async ({ phone, project }) 
 });
 
 test('a new form starts with the defaults of the project file', async ({ phone, project, page }) => {
-  await project.setField('hydrants', { key: 'couplings', default: 2 });
+  await project.setField('hydrants', { key: 'couplings', default: '2' });
   await project.setField('hydrants', { key: 'inspected', default: 'today' });
   await signInAndOpenProject(phone, project.operator.email, project.name);
   await page.clock.setSystemTime('2030-05-14T10:00:00Z');

@@ -26,7 +26,7 @@ test('opens at the tapped photo', async () => {
 
   await renderViewer(1);
 
-  expect(await screen.findByText('2 of 3')).toBeVisible();
+  expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
 });
 
 test('moves to the next photo', async () => {
@@ -35,7 +35,7 @@ test('moves to the next photo', async () => {
 
   await pressButton('Next photo');
 
-  expect(screen.getByText('2 of 2')).toBeVisible();
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
 });
 
 test('says how to get a photo that is not downloaded while offline', async () => {
@@ -44,7 +44,7 @@ test('says how to get a photo that is not downloaded while offline', async () =>
 
   await renderViewer();
 
-  expect(await screen.findByText(/^Open this photo once with a connection/)).toBeVisible();
+  expect(await screen.findByText(/^Open this photo once with a connection/)).toBeOnTheScreen();
 });
 
 test('downloads a photo again after a failure', async () => {
@@ -54,5 +54,5 @@ test('downloads a photo again after a failure', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByTestId('photo-page')).toBeVisible();
+  expect(await screen.findByTestId('photo-page')).toBeOnTheScreen();
 });

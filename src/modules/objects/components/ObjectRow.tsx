@@ -13,10 +13,11 @@ interface ObjectRowProps {
   /** Follows the layer's name in the subtitle. */
   detail?: string;
   trailing?: ReactNode;
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
-export default function ObjectRow({ layer, attributes, detail, trailing, onPress }: ObjectRowProps) {
+export default function ObjectRow({ layer, attributes, detail, ...rowProps }: ObjectRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -25,8 +26,7 @@ export default function ObjectRow({ layer, attributes, detail, trailing, onPress
       title={getObjectTitle(layer, attributes, format, t)}
       subtitle={detail ? `${layer.name} · ${detail}` : layer.name}
       leading={<LayerIcon layer={layer} size={36} />}
-      trailing={trailing}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }

@@ -3,13 +3,14 @@ import type { TFunction } from 'i18next';
 import type { Geometry } from '../../../types/domain';
 import type { Formatter } from '../../../utils/Formatter';
 import { computeArea, computeLength } from '../../../utils/geodesy';
+import { getCoordinatePair } from '../../../utils/positions';
 import type { PlacedGeometry } from '../types/objectForm';
 
 /** Writes a point's coordinates, a line's length or a polygon's area. */
 export function formatGeometryMeasure(geometry: Geometry, format: Formatter): string {
   switch (geometry.type) {
     case 'Point':
-      return format.formatCoordinates(geometry.coordinates[0], geometry.coordinates[1]);
+      return format.formatCoordinates(...getCoordinatePair(geometry.coordinates));
     case 'LineString':
       return format.formatLength(computeLength(geometry.coordinates));
     case 'Polygon':

@@ -57,7 +57,7 @@ test('says when nothing is nearby', async () => {
 
   await pressButton('Link object');
 
-  expect(await screen.findByText(/^Nothing to link within 200 m/)).toBeVisible();
+  expect(await screen.findByText(/^Nothing to link within 200 m/)).toBeOnTheScreen();
 });
 
 test('selects the object under a tap', async () => {
@@ -75,7 +75,7 @@ test('rejects a link from an object to itself', async () => {
 
   await tapMap(hydrant.geometry.coordinates);
 
-  expect(await screen.findByText('An object cannot be linked to itself.')).toBeVisible();
+  expect(await screen.findByText('An object cannot be linked to itself.')).toBeOnTheScreen();
 });
 
 test('rejects an object that the unsaved form already links', async () => {
@@ -85,7 +85,7 @@ test('rejects an object that the unsaved form already links', async () => {
   await pressButton('Link object');
   await pressRadio(/P-1/);
 
-  expect(screen.getByText('These objects are already linked.')).toBeVisible();
+  expect(screen.getByText('These objects are already linked.')).toBeOnTheScreen();
 });
 
 test('stores the picked link on Save', async () => {

@@ -186,3 +186,13 @@ test('renders no other field for a keystroke in a form of 50 fields', async () =
 
   expect(new Set(getFieldHint.mock.calls.map(([field]) => field.key))).toEqual(new Set(['key7']));
 });
+
+test('renders no other field for a keystroke that corrects an error', async () => {
+  await openNewForm(buildField('code', 'Code', 'text', { required: true }), { ...kind, required: true });
+  await pressButton('Save');
+  const getFieldHint = jest.spyOn(fieldMessages, 'getFieldHint');
+
+  await typeText('Code, required', 'H');
+
+  expect(new Set(getFieldHint.mock.calls.map(([field]) => field.key))).toEqual(new Set(['code']));
+});

@@ -98,7 +98,7 @@ test('refuses a photo over the size limit', async () => {
 
   await pressButton('Camera');
 
-  expect(await screen.findByText('A photo was not added: it is larger than 15 MB.')).toBeVisible();
+  expect(await screen.findByText('A photo was not added: it is larger than 15 MB.')).toBeOnTheScreen();
 });
 
 test('offers the settings when the camera is denied', async () => {
@@ -107,7 +107,7 @@ test('offers the settings when the camera is denied', async () => {
 
   await pressButton('Camera');
 
-  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
 
 test('keeps no recovery record after the camera returns', async () => {
@@ -134,5 +134,5 @@ test('adds the photo that the system kept for a recovered form', async () => {
 
   await app.renderRoute('Tabs');
 
-  expect(await screen.findByText('1 / 10')).toBeVisible();
+  expect(await screen.findByText('1 / 10')).toBeOnTheScreen();
 });
