@@ -10,6 +10,9 @@ import { isSelfIntersecting, listPositions } from '../rules/sketchGeometry';
 import type { Sketch } from '../types/drawingSession';
 import ReadoutText from './ReadoutText';
 
+/** Keeps a unit beside its number when large text wraps the line. */
+const NO_BREAK_SPACE = '\u00A0';
+
 interface SketchReadoutProps extends Sketch {
   geometryType: GeometryType;
 }
@@ -42,7 +45,7 @@ function SketchReadout({ geometryType, rings, selectedVertex }: SketchReadoutPro
     }
     const vertexCount = t('drawing.readout.vertexCount', { count: rings.flat().length });
     if (!hasArea) return vertexCount;
-    const length = format.formatLength(computePerimeter(positions));
+    const length = format.formatLength(computePerimeter(positions)).replace(' ', NO_BREAK_SPACE);
     return `${vertexCount} · ${t('drawing.readout.perimeter', { length })}`;
   };
 
