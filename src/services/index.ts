@@ -1,2 +1,1 @@
-export { AppError } from './AppError';
 export { createAccountServices, type AccountServices } from './createAccountServices';

@@ -21,7 +21,6 @@ export type Layer = ApiSchemas['LayerResponse'];
 export type GeometryType = Layer['geometryType'];
 export type LayerColor = Layer['color'];
 export type FieldDef = ApiSchemas['FieldDefinition'];
-export type FieldType = FieldDef['type'];
 
 export interface TilePackage {
   projectId: string;

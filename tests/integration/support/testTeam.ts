@@ -14,7 +14,7 @@ export async function signInDevice(project: TestProject, user: TestUser): Promis
 }
 
 /** Returns a device on which `user` has downloaded the project. */
-export async function prepareDevice(project: TestProject, user: TestUser): Promise<TestDevice> {
+async function prepareDevice(project: TestProject, user: TestUser): Promise<TestDevice> {
   const device = await signInDevice(project, user);
   await device.download();
   device.network.reset();
