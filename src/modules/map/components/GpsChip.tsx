@@ -47,7 +47,7 @@ export default function GpsChip() {
       >
         <View style={[styles.pill, { backgroundColor: background }]}>
           <Icon name={icon} size={18} color={color} />
-          <AppText variant="label" color={color}>
+          <AppText variant="label" color={color} style={styles.label}>
             {label}
           </AppText>
         </View>
@@ -67,7 +67,8 @@ export default function GpsChip() {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  label: { flexShrink: 1 },
+  target: { maxWidth: '100%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
   pill: {
     minHeight: 40,
     flexDirection: 'row',

@@ -54,8 +54,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
-  status: { alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'box-none' },
+  status: { flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'box-none' },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Layer } from '../../../../types/domain';
 import { SheetFrame } from '../../../common/components';
 import type { ObjectSummary } from '../../../map/types';
-import ObjectRow from '../ObjectRow';
+import ObjectSummaryRow from '../ObjectSummaryRow';
 
 interface TappedObjectsSheetProps {
   objects: ObjectSummary[];
@@ -21,7 +21,9 @@ export default function TappedObjectsSheet({ objects, layers, onChoose, onClose 
       {objects.map((object) => {
         const layer = layers.find(({ id }) => id === object.layerId);
         return (
-          layer && <ObjectRow key={object.localId} object={object} layer={layer} onPress={() => onChoose(object)} />
+          layer && (
+            <ObjectSummaryRow key={object.localId} object={object} layer={layer} onPress={() => onChoose(object)} />
+          )
         );
       })}
     </SheetFrame>

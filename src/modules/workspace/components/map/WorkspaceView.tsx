@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, withOpacity } from '../../../../config/theme';
+import { colors } from '../../../../config/theme';
 import type { Project } from '../../../../types/domain';
 import DrawingControls from '../../../drawing/components/DrawingControls';
 import DrawingOverlay from '../../../drawing/components/DrawingOverlay';
 import { useWorkspaceDrawing } from '../../../drawing/hooks/useWorkspaceDrawing';
 import MapControls from '../../../map/components/MapControls';
 import ProjectMap from '../../../map/components/ProjectMap';
+import StatusBarScrim from '../../../map/components/StatusBarScrim';
 import type { Viewport } from '../../../map/types';
 import { STREET_ZOOM } from '../../../map/utils/viewport';
 import { useSavedView } from '../../hooks/useSavedView';
@@ -23,7 +23,6 @@ interface WorkspaceViewProps {
 /** The project's map, under the controls for browsing or for drawing. The map keeps its frame in both modes. */
 export default function WorkspaceView({ project }: WorkspaceViewProps) {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const [workspace, cameraRef] = useWorkspace(project);
   const { initialBounds, saveBounds } = useSavedView(project);
   const drawing = useWorkspaceDrawing({
@@ -64,7 +63,7 @@ export default function WorkspaceView({ project }: WorkspaceViewProps) {
           {drawing.isActive && <DrawingOverlay controller={drawing} />}
         </ProjectMap>
       )}
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
+      <StatusBarScrim />
       {drawing.isActive ? (
         <DrawingControls controller={drawing}>{mapControls}</DrawingControls>
       ) : (
@@ -76,5 +75,4 @@ export default function WorkspaceView({ project }: WorkspaceViewProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.control },
-  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: withOpacity(colors.card, 0.7) },
 });

@@ -12,7 +12,7 @@ import type { NearbyObject } from '../../../map/types';
 import { useObjectSearch } from '../../hooks/useObjectSearch';
 import { listFilterMenus, type FilterMenu } from '../../utils/filterMenus';
 import { isFilterActive, NO_FILTER, toObjectFilter, type ListFilter } from '../../utils/listFilter';
-import ObjectRow from '../ObjectRow';
+import ObjectSummaryRow from '../ObjectSummaryRow';
 import SearchOverlay from '../SearchOverlay';
 import FilterChips from './FilterChips';
 import FilterSheet from './FilterSheet';
@@ -52,7 +52,7 @@ export default function ObjectList({ layers, filter, mapCenter, onChangeFilter, 
     const layer = layers.find(({ id }) => id === object.layerId);
     return (
       <Card onPress={() => onChoose(object.localId)} style={styles.card} testID="object-row">
-        {layer && <ObjectRow object={object} layer={layer} distanceMeters={object.distanceMeters} />}
+        {layer && <ObjectSummaryRow object={object} layer={layer} distanceMeters={object.distanceMeters} />}
       </Card>
     );
   };
