@@ -6,6 +6,14 @@ from pathlib import Path
 from random import Random
 from uuid import uuid4
 
+from dev.server.assets.addresses import generate_addresses
+from dev.server.assets.inventory import Asset
+from dev.server.assets.parks import generate_parks
+from dev.server.assets.street_lighting import generate_street_lighting
+from dev.server.assets.water_network import generate_water_network
+from dev.server.basemap_cache import get_basemap_path
+from dev.server.town.coordinates import convert_to_wgs84
+from dev.server.town.layout import TOWN_NAME, TownLayout, generate_layout
 from shapely import Point
 from sqlmodel import Session, select
 
@@ -22,14 +30,6 @@ from caposaldo.objects.writing import Author, ObjectWrite, write_objects
 from caposaldo.relations.service import create_relation
 from caposaldo.search.service import AddressRecord, replace_addresses
 from caposaldo.tables import FeatureObject, Organization, Project
-from dev.server.assets.addresses import generate_addresses
-from dev.server.assets.inventory import Asset
-from dev.server.assets.parks import generate_parks
-from dev.server.assets.street_lighting import generate_street_lighting
-from dev.server.assets.water_network import generate_water_network
-from dev.server.basemap_cache import get_basemap_path
-from dev.server.town.coordinates import convert_to_wgs84
-from dev.server.town.layout import TOWN_NAME, TownLayout, generate_layout
 
 _DIRECTORY = Path(__file__).parent
 _ORGANIZATION_ID = "valserena"
@@ -67,15 +67,14 @@ def seed_demo_data(database_url: str) -> None:
 def _add_users(session: Session) -> None:
     today = get_current_time().date()
     for account in json.loads((_DIRECTORY / "demo_accounts.json").read_bytes()):
+        is_expired = account["kind"] == "expiredLicence"
         user = add_user(
             session,
             email=account["email"],
             organization_id=_ORGANIZATION_ID,
             name=account["name"],
             role="lead" if account["kind"] == "lead" else "operator",
-            licence_last_day=today - timedelta(days=30)
-            if account["kind"] == "expiredLicence"
-            else date(today.year + 2, 12, 31),
+            licence_last_day=today - timedelta(days=30) if is_expired else date(today.year + 2, 12, 31),
         )
         user.invitation_sent_at = get_current_time()
 

@@ -2,7 +2,10 @@
 
 import sys
 
+from celery.signals import setup_logging
+
 from caposaldo.core.errors import InputError
+from caposaldo.core.logging import configure_logging
 from caposaldo.core.settings import StorageSettings, load_settings
 from caposaldo.jobs.celery_app import create_celery_app
 from caposaldo.mail.smtp import MailSettings, SmtpMailer
@@ -10,6 +13,11 @@ from caposaldo.mail.smtp import MailSettings, SmtpMailer
 
 class WorkerSettings(StorageSettings, MailSettings):
     broker_url: str
+
+
+@setup_logging.connect
+def replace_celery_logging(**_arguments: object) -> None:
+    configure_logging()
 
 
 try:

@@ -49,6 +49,12 @@ def settings(database_url, tmp_path_factory):
 
 
 @pytest.fixture
+def command_environment(monkeypatch, settings):
+    monkeypatch.setenv("DATABASE_URL", settings.database_url)
+    monkeypatch.setenv("MEDIA_URL", settings.media_url)
+
+
+@pytest.fixture
 def storage(settings):
     return MediaStorage(settings.media_url)
 

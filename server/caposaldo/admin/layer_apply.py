@@ -28,7 +28,7 @@ def build_layer(project_id: str, entry: LayerEntry, position: int) -> Layer:
 
 
 def update_layer(layer: Layer, requested: Layer, archived_layer_ids: set[str]) -> list[Change]:
-    """Copy `requested` into `layer`, and raise the version if the schema changes."""
+    """Copy `requested` into `layer`, and increment the version if the schema changes."""
     subject = f"layer {layer.key}"
     if requested.geometry_type != layer.geometry_type:
         raise InputError(
@@ -41,13 +41,13 @@ def update_layer(layer: Layer, requested: Layer, archived_layer_ids: set[str]) -
         setattr(layer, name, getattr(requested, name))
 
     # An archived layer stays a target, so that the links pending on phones are accepted.
-    targets = requested.relation_targets + [id_ for id_ in layer.relation_targets if id_ in archived_layer_ids]
+    targets = requested.relation_targets + [target for target in layer.relation_targets if target in archived_layer_ids]
     fields = _merge_fields(layer, requested.fields)
     schema_changes = [Change(subject, "restored")] if layer.archived else []
     schema_changes += _describe_target_changes(layer, targets) + _describe_field_changes(layer, fields)
     if schema_changes:
         layer.archived, layer.relation_targets, layer.fields = False, targets, fields
-        changes += [*schema_changes, _raise_version(layer)]
+        changes += [*schema_changes, _increment_version(layer)]
     return changes
 
 
@@ -55,14 +55,14 @@ def archive_layer(layer: Layer) -> list[Change]:
     if layer.archived:
         return []
     layer.archived = True
-    return [Change(f"layer {layer.key}", "archived; its objects are kept"), _raise_version(layer)]
+    return [Change(f"layer {layer.key}", "archived; its objects are kept"), _increment_version(layer)]
 
 
 def _get_appearance(layer: Layer) -> dict[str, object]:
     return {to_camel(name): getattr(layer, name) for name in _APPEARANCE_PROPERTIES}
 
 
-def _raise_version(layer: Layer) -> Change:
+def _increment_version(layer: Layer) -> Change:
     layer.version += 1
     return Change(f"layer {layer.key}", f"version: {layer.version - 1} -> {layer.version}")
 

@@ -24,6 +24,13 @@ def list_layers(session: Session, project: Project) -> Sequence[Layer]:
     return session.exec(query).all()
 
 
+def get_layer(session: Session, project: Project, key: str) -> Layer:
+    layers = {layer.key: layer for layer in list_layers(session, project)}
+    if key not in layers:
+        raise InputError(f"project {project.id} has no layer {key!r}; its layers are: {', '.join(layers)}")
+    return layers[key]
+
+
 def renew_epochs(session: Session) -> int:
     """Give every project a new epoch, which makes devices pull from the start. Return the project count."""
     projects = list_projects(session)

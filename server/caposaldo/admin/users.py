@@ -4,11 +4,11 @@ from datetime import date
 from sqlmodel import Session, col, delete, select
 
 from caposaldo.admin.organizations import get_organization
-from caposaldo.admin.time_zone import get_end_of_day
 from caposaldo.admin.values import parse_email, parse_name
 from caposaldo.auth.models import Language, Role, User, build_user_id
 from caposaldo.core.database import get_current_time
 from caposaldo.core.errors import InputError
+from caposaldo.core.time_zone import get_end_of_day
 from caposaldo.projects.models import Membership
 from caposaldo.sync.models import DeviceReport
 

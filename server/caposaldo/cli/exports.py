@@ -3,9 +3,8 @@ from typing import Annotated
 
 import typer
 
-from caposaldo.admin.projects import get_project, list_layers
+from caposaldo.admin.projects import get_layer, get_project, list_layers
 from caposaldo.cli.context import ProjectArgument, open_session
-from caposaldo.cli.layers import get_layer
 from caposaldo.cli.output import print_line, print_table, show_progress
 
 
@@ -31,6 +30,6 @@ def export_object_file(
         layers = layers or [layer for layer in list_layers(session, project) if not layer.archived]
         result = export_objects(session, layers, output_path, crs, report_progress)
     print_table(["Table", "Rows"], result.row_counts.items())
-    if result.missing_photo_count:
-        print_line(f"Note: Photos not uploaded yet, listed without a path: {result.missing_photo_count}.")
+    if missing_count := result.missing_photo_count:
+        print_line(f"Note: Photos not uploaded yet or missing from MEDIA_URL, listed without a path: {missing_count}.")
     print_line(f"Wrote {', '.join(map(str, result.paths))}.")

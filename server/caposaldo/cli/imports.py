@@ -2,17 +2,18 @@
 
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from dataclasses import replace
 from pathlib import Path
 from typing import Annotated
 
 import typer
 
-from caposaldo.admin.projects import get_project
+from caposaldo.admin.projects import get_layer, get_project
 from caposaldo.cli.context import DryRunOption, ProjectArgument, open_session
-from caposaldo.cli.layers import get_layer
+from caposaldo.cli.import_options import add_source_options
 from caposaldo.cli.output import print_line, print_table, show_progress
 from caposaldo.imports.errors import InvalidRowsError
-from caposaldo.imports.schemas import DateOrder, DecimalSeparator, ImportOptions, ImportResult
+from caposaldo.imports.schemas import DateOrder, ImportOptions, ImportResult
 
 MAX_TABLE_ROW_COUNT = 500
 
@@ -21,15 +22,6 @@ FileArgument = Annotated[
     typer.Argument(
         metavar="FILE", exists=True, dir_okay=False, help="GeoPackage, Shapefile (.shp or .zip), GeoJSON, CSV or XLSX."
     ),
-]
-CrsOption = Annotated[str | None, typer.Option(help="The file's coordinate system, such as EPSG:3003.")]
-XFieldOption = Annotated[str | None, typer.Option(help="The column with the longitude or easting.")]
-YFieldOption = Annotated[str | None, typer.Option(help="The column with the latitude or northing.")]
-WktFieldOption = Annotated[str | None, typer.Option(help="The column with the geometry as WKT.")]
-SourceLayerOption = Annotated[str | None, typer.Option(help="The layer or sheet to read, if the file has several.")]
-DecimalSeparatorOption = Annotated[DecimalSeparator | None, typer.Option(help="For numbers such as 1.234.")]
-OutsideExtentOption = Annotated[
-    bool, typer.Option("--allow-outside-extent", help="Accept positions that are far from the project.")
 ]
 
 
@@ -55,36 +47,29 @@ def print_result(result: ImportResult, summary: str, dry_run: bool) -> None:
     print_line(f"Dry run, nothing stored. {summary}" if dry_run else summary)
 
 
+@add_source_options
 def import_object_file(
     project_id: ProjectArgument,
     layer_key: Annotated[str, typer.Argument(metavar="LAYER", help="The layer's key.")],
     path: FileArgument,
+    source_options: ImportOptions,
     key_field: Annotated[
         str | None, typer.Option(help="Update the object that has the row's value in this field.")
     ] = None,
-    crs: CrsOption = None,
-    x_field: XFieldOption = None,
-    y_field: YFieldOption = None,
-    wkt_field: WktFieldOption = None,
-    source_layer: SourceLayerOption = None,
-    decimal_separator: DecimalSeparatorOption = None,
+    overwrite_phone_edits: Annotated[
+        bool, typer.Option("--overwrite-phone-edits", help="Also bring back what was replaced or deleted on a phone.")
+    ] = False,
     date_order: Annotated[DateOrder | None, typer.Option(help="For dates such as 01/02/2024.")] = None,
-    allow_outside_extent: OutsideExtentOption = False,
     dry_run: DryRunOption = False,
 ) -> None:
     """Import a file into a layer: every row, or none."""
     from caposaldo.imports.service import import_objects
 
-    options = ImportOptions(
-        crs=crs,
-        x_field=x_field,
-        y_field=y_field,
-        wkt_field=wkt_field,
-        source_layer=source_layer,
-        decimal_separator=decimal_separator,
-        date_order=date_order,
-        allow_outside_extent=allow_outside_extent,
+    options = replace(
+        source_options,
         key_field=key_field,
+        overwrite_phone_edits=overwrite_phone_edits,
+        date_order=date_order,
         dry_run=dry_run,
     )
     with report_import() as report_progress, open_session(dry_run) as session:
@@ -98,31 +83,14 @@ def import_object_file(
     print_result(result, summary, dry_run)
 
 
+@add_source_options
 def import_address_file(
-    project_id: ProjectArgument,
-    path: FileArgument,
-    crs: CrsOption = None,
-    x_field: XFieldOption = None,
-    y_field: YFieldOption = None,
-    wkt_field: WktFieldOption = None,
-    source_layer: SourceLayerOption = None,
-    decimal_separator: DecimalSeparatorOption = None,
-    allow_outside_extent: OutsideExtentOption = False,
-    dry_run: DryRunOption = False,
+    project_id: ProjectArgument, path: FileArgument, source_options: ImportOptions, dry_run: DryRunOption = False
 ) -> None:
     """Replace a project's addresses with a file's columns street, number and city, and their positions."""
     from caposaldo.imports.addresses import import_addresses
 
-    options = ImportOptions(
-        crs=crs,
-        x_field=x_field,
-        y_field=y_field,
-        wkt_field=wkt_field,
-        source_layer=source_layer,
-        decimal_separator=decimal_separator,
-        allow_outside_extent=allow_outside_extent,
-        dry_run=dry_run,
-    )
+    options = replace(source_options, dry_run=dry_run)
     with report_import(), open_session(dry_run) as session:
         result = import_addresses(session, get_project(session, project_id), path, options)
     print_result(result, f"Addresses: {result.created_count} imported.", dry_run)

@@ -37,6 +37,10 @@ def run_command(arguments: Sequence[str]) -> int:
         arguments = [*arguments, "--help"]
     try:
         return _create_app(arguments[0])(arguments, prog_name="caposaldo", standalone_mode=False) or 0
+    except typer.BadParameter as error:
+        usage = " ".join(error.ctx.get_usage().split()) if error.ctx else ""
+        print_error(f"{error.format_message()} {usage}")
+        return error.exit_code
     except typer.TyperException as error:
         print_error(error.format_message())
         return error.exit_code

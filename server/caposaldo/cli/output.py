@@ -10,7 +10,7 @@ from rich.console import Console
 from rich.progress import BarColumn, MofNCompleteColumn, Progress, TextColumn, TimeElapsedColumn
 from rich.table import Column, Table
 
-from caposaldo.admin.time_zone import OFFICE_TIME_ZONE
+from caposaldo.core.time_zone import OFFICE_TIME_ZONE
 
 _CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 _PIPED_OUTPUT_WIDTH = 10_000

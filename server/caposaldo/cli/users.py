@@ -1,23 +1,31 @@
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import date
 from typing import Annotated
 
 import typer
 
 from caposaldo.admin import users
-from caposaldo.admin.time_zone import get_office_date
 from caposaldo.auth.models import Language, Role, User
 from caposaldo.cli.context import EmailArgument, open_session
 from caposaldo.cli.output import print_line, print_table
 from caposaldo.core.database import get_current_time
 from caposaldo.core.errors import InputError
+from caposaldo.core.time_zone import get_office_date
 
 app = typer.Typer(help="Manage users, their roles and their licences.")
+
+
+def _parse_day(text: str) -> date:
+    try:
+        return date.fromisoformat(text)
+    except ValueError:
+        raise InputError(f"--licence-valid-until {text!r} is not a date in the form YYYY-MM-DD") from None
+
 
 _NAME_OPTION = typer.Option(help="The name that colleagues see.")
 _ROLE_OPTION = typer.Option(help="A lead also sees the team's sync status.")
 _LANGUAGE_OPTION = typer.Option(help="The language of the user's mail.")
-_LICENCE_OPTION = typer.Option(formats=["%Y-%m-%d"], metavar="YYYY-MM-DD", help="The licence's last valid day.")
+_LICENCE_OPTION = typer.Option(parser=_parse_day, metavar="YYYY-MM-DD", help="The licence's last valid day.")
 
 
 @app.command("add")
@@ -26,7 +34,7 @@ def add_user(
     organization: Annotated[str, typer.Option(metavar="ID", help="The organization's id.")],
     name: Annotated[str, _NAME_OPTION],
     role: Annotated[Role, _ROLE_OPTION],
-    licence_valid_until: Annotated[datetime, _LICENCE_OPTION],
+    licence_valid_until: Annotated[date, _LICENCE_OPTION],
     language: Annotated[Language, _LANGUAGE_OPTION] = "it",
 ) -> None:
     """Add a user. The worker mails the invitation."""
@@ -37,10 +45,10 @@ def add_user(
             organization_id=organization,
             name=name,
             role=role,
-            licence_last_day=licence_valid_until.date(),
+            licence_last_day=licence_valid_until,
             language=language,
         )
-    print_line(f"Added user {user.email}.")
+    print_line(f"Added user {user.email}. Licence: {_describe_licence(user)}.")
 
 
 @app.command("update")
@@ -48,16 +56,15 @@ def update_user(
     email: EmailArgument,
     name: Annotated[str | None, _NAME_OPTION] = None,
     role: Annotated[Role | None, _ROLE_OPTION] = None,
-    licence_valid_until: Annotated[datetime | None, _LICENCE_OPTION] = None,
+    licence_valid_until: Annotated[date | None, _LICENCE_OPTION] = None,
     language: Annotated[Language | None, _LANGUAGE_OPTION] = None,
 ) -> None:
     """Change a user's name, role, licence or language."""
     if all(value is None for value in (name, role, licence_valid_until, language)):
         raise InputError("give at least one of --name, --role, --licence-valid-until and --language")
-    licence_last_day = licence_valid_until.date() if licence_valid_until else None
     with open_session() as session:
         user = users.update_user(
-            session, email, name=name, role=role, licence_last_day=licence_last_day, language=language
+            session, email, name=name, role=role, licence_last_day=licence_valid_until, language=language
         )
     print_users([user])
 

@@ -18,7 +18,7 @@ logger = logging.getLogger("caposaldo.requests")
 class BodyLimitMiddleware:
     """Refuses an oversized body by its Content-Length, or else as soon as the received bytes pass the limit.
 
-    Starlette's own limit answers in plain text, which a device would take for a proxy's answer and resend forever.
+    Starlette's own limit answers in plain text, which a device treats as a proxy error and retries without end.
     """
 
     def __init__(self, app: ASGIApp) -> None:

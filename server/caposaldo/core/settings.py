@@ -3,6 +3,7 @@
 from typing import Annotated, TypeVar
 
 from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError
+from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -51,5 +52,9 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
     except ValidationError as error:
-        problems = [f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
-        raise InputError(f"invalid environment: {'; '.join(problems)}") from None
+        raise InputError("; ".join(map(_describe_error, error.errors()))) from None
+
+
+def _describe_error(details: ErrorDetails) -> str:
+    problem = "is not set" if details["type"] == "missing" else f"is invalid: {details['msg']}"
+    return f"environment variable {str(details['loc'][0]).upper()} {problem}"

@@ -6,12 +6,17 @@ from uuid import uuid4
 
 import fsspec
 
+from caposaldo.core.errors import InputError
+
 
 class MediaStorage:
     """Stores files by key in a directory or at an fsspec URL."""
 
     def __init__(self, media_url: str) -> None:
-        self._filesystem, self._root = fsspec.url_to_fs(media_url)
+        try:
+            self._filesystem, self._root = fsspec.url_to_fs(media_url)
+        except (ImportError, ValueError) as error:
+            raise InputError(f"environment variable MEDIA_URL is invalid: {error}") from None
 
     def read_file(self, key: str) -> bytes:
         """Return the content at `key`, or raise FileNotFoundError."""

@@ -5,10 +5,10 @@ import pyarrow as pa
 import pyarrow.compute
 import pyarrow.csv
 
+from caposaldo.core.formula_escape import ESCAPED_FORMULA, FORMULA_PATTERN
 from caposaldo.exports.flattening import flatten_geometry
-from caposaldo.exports.formula_escape import ESCAPED_FORMULA, FORMULA_PATTERN
 from caposaldo.exports.tables import ARROW_TYPES, ExportTable
-from caposaldo.imports.projection import Projection
+from caposaldo.objects.projection import Projection
 
 CSVT_TYPES = {
     ARROW_TYPES["text"]: "String",
@@ -23,7 +23,7 @@ CSVT_TYPES = {
 def escape_formulas(column: pa.Array) -> pa.Array:
     if column.type != pa.string():
         return column
-    return pyarrow.compute.replace_substring_regex(column, FORMULA_PATTERN, ESCAPED_FORMULA, max_replacements=1)
+    return pyarrow.compute.replace_substring_regex(column, FORMULA_PATTERN, ESCAPED_FORMULA)
 
 
 def write_csv(path: Path, table: ExportTable, projection: Projection) -> None:

@@ -5,7 +5,7 @@ import shapely
 
 from caposaldo.exports.columns import build_unique_name
 from caposaldo.exports.tables import ExportTable
-from caposaldo.imports.projection import Projection
+from caposaldo.objects.projection import Projection
 
 
 def flatten_geometry(table: ExportTable, projection: Projection) -> ExportTable:
@@ -20,15 +20,14 @@ def flatten_geometry(table: ExportTable, projection: Projection) -> ExportTable:
     fields = list(table.schema)[:-1]
     names = [field.name for field in fields]
     schema = pa.schema(fields + [pa.field(build_unique_name(name, names), data_type) for name, data_type in added])
-    decimal_count = 9 if projection.crs.is_geographic else 4
     crs_name = projection.crs.to_string()
 
     def flatten_batch(batch: pa.RecordBatch) -> pa.RecordBatch:
         geometries = shapely.from_wkb(batch.columns[-1].to_numpy(zero_copy_only=False))
         if is_point:
-            columns = list(shapely.get_coordinates(geometries).round(decimal_count).T)
+            columns = list(shapely.get_coordinates(geometries).round(projection.decimal_count).T)
         else:
-            columns = [shapely.to_wkt(geometries, rounding_precision=decimal_count)]
+            columns = [shapely.to_wkt(geometries, rounding_precision=projection.decimal_count)]
         if not projection.is_wgs84:
             columns.append(pa.repeat(crs_name, len(batch)))
         return pa.record_batch(batch.columns[:-1] + columns, schema=schema)

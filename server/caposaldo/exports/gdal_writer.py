@@ -8,8 +8,8 @@ import pyogrio
 
 from caposaldo.exports.columns import build_unique_name
 from caposaldo.exports.tables import ExportTable
-from caposaldo.imports.projection import Projection
 from caposaldo.objects.geometry import GEOJSON_TYPES
+from caposaldo.objects.projection import Projection
 
 
 def write_layer(path: Path, table: ExportTable, projection: Projection, driver: str, **options: str) -> None:
@@ -45,5 +45,5 @@ def write_geopackage(path: Path, tables: list[ExportTable], projection: Projecti
 
 
 def write_geojson(path: Path, table: ExportTable, projection: Projection) -> None:
-    decimal_count = "9" if projection.crs.is_geographic else "4"
+    decimal_count = str(projection.decimal_count)
     write_layer(path, table, projection, "GeoJSON", COORDINATE_PRECISION=decimal_count, AUTODETECT_JSON_STRINGS="NO")

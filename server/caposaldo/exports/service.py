@@ -21,7 +21,7 @@ from caposaldo.exports.photos import archive_photos
 from caposaldo.exports.relations import read_relation_table
 from caposaldo.exports.tables import ExportTable, read_layer_table
 from caposaldo.exports.workbook_writer import write_workbook
-from caposaldo.imports.projection import Projection
+from caposaldo.objects.projection import Projection
 from caposaldo.projects.models import Layer
 
 MULTI_TABLE_WRITERS = {".gpkg": write_geopackage, ".xlsx": write_workbook}
@@ -80,6 +80,21 @@ def validate_request(layers: list[Layer], output_path: Path, projection: Project
         raise InputError("GeoJSON names its coordinate system by EPSG code. Pass one as --crs, or export to .gpkg.")
 
 
+def write_archive(
+    session: Session, path: Path, layers: list[Layer], tables: list[ExportTable], projection: Projection
+) -> tuple[ExportTable, int]:
+    """Write a ZIP of the photos and a GeoPackage. Return the table of photos, and how many have no file."""
+    storage = MediaStorage(load_settings(StorageSettings).media_url)
+    table_name = build_unique_name("photos", [layer.key for layer in layers])
+    geopackage_path = path.with_suffix(".gpkg")
+    with ZipFile(path, "w") as archive:
+        photo_table, missing_count = archive_photos(session, storage, layers, archive, table_name)
+        write_geopackage(geopackage_path, [*tables, photo_table], projection)
+        archive.write(geopackage_path, geopackage_path.name, ZIP_DEFLATED, compresslevel=1)
+    geopackage_path.unlink()
+    return photo_table, missing_count
+
+
 def export_objects(
     session: Session, layers: list[Layer], output_path: Path, crs: str, report_progress: Callable[[int, int], None]
 ) -> ExportResult:
@@ -100,15 +115,7 @@ def export_objects(
             SINGLE_TABLE_WRITERS[suffix](path, tables[0], projection)
             write_csv(path.with_suffix(".relations.csv"), tables[1], projection)
         else:
-            storage = MediaStorage(load_settings(StorageSettings).media_url)
-            with ZipFile(path, "w") as archive:
-                photos, result.missing_photo_count = archive_photos(
-                    session, storage, layers, archive, build_unique_name("photos", layer_keys)
-                )
-                tables.append(photos)
-                geopackage_path = path.with_suffix(".gpkg")
-                write_geopackage(geopackage_path, tables, projection)
-                archive.write(geopackage_path, geopackage_path.name, ZIP_DEFLATED, compresslevel=1)
-                geopackage_path.unlink()
+            photo_table, result.missing_photo_count = write_archive(session, path, layers, tables, projection)
+            tables.append(photo_table)
     result.row_counts = {table.name: table.row_count for table in tables}
     return result

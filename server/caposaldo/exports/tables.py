@@ -12,8 +12,8 @@ from sqlmodel import Session
 
 from caposaldo.core.database import get_driver_connection
 from caposaldo.exports.columns import Column, ColumnType, build_columns, build_unique_name
-from caposaldo.exports.selection import build_layer_condition, count_objects
-from caposaldo.imports.projection import Projection
+from caposaldo.objects.projection import Projection
+from caposaldo.objects.selection import build_layer_condition, count_objects
 from caposaldo.projects.models import GeometryType, Layer
 
 BATCH_ROW_COUNT = 5_000

@@ -14,7 +14,7 @@ from caposaldo.core.errors import InputError
 from caposaldo.exports.flattening import flatten_geometry
 from caposaldo.exports.sheet_rows import render_rows
 from caposaldo.exports.tables import ARROW_TYPES, ExportTable
-from caposaldo.imports.projection import Projection
+from caposaldo.objects.projection import Projection
 
 MAX_ROW_COUNT = 1_048_575
 # Excel allows 31 characters, and openpyxl appends a number to a repeated name.

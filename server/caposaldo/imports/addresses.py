@@ -24,6 +24,7 @@ def import_addresses(session: Session, project: Project, path: Path, options: Im
     """Replace the project's addresses with those in the file. Does not commit."""
     records = read_records(path, ADDRESS_FIELDS, ("addresses", "indirizzi", "civici"), project.extent, options)
     records.require_positions()
+    records.require_geometry_type("point")
     records.require_columns(["street"])
     # An address follows the rules of an object in a point layer. This layer is never stored.
     layer = Layer(

@@ -5,8 +5,8 @@ from collections.abc import Callable
 from datetime import date, datetime, time
 from functools import partial
 
+from caposaldo.core.text import normalize_name
 from caposaldo.imports.dates import parse_date
-from caposaldo.imports.names import normalize_name
 from caposaldo.imports.numbers import parse_number
 from caposaldo.imports.schemas import DateOrder, DecimalSeparator
 from caposaldo.imports.table import ABSENT, SourceColumn, SourceTable, SpreadsheetError

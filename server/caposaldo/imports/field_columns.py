@@ -4,7 +4,7 @@ from collections.abc import Callable, Sequence
 from functools import cache
 
 from caposaldo.core.errors import InputError
-from caposaldo.imports.names import normalize_name
+from caposaldo.core.text import normalize_name
 from caposaldo.imports.position_columns import is_position_name
 from caposaldo.imports.readers.selection import TableSelector
 from caposaldo.imports.schemas import ImportOptions
@@ -46,7 +46,7 @@ def is_truncated_name(name: str, field: FieldDefinition) -> bool:
 
 
 def match_field_columns(table: SourceTable, fields: Sequence[FieldDefinition]) -> dict[str, SourceColumn]:
-    """Return the columns by field key. A key outranks a label, and a label outranks a truncated name."""
+    """Return the columns by field key. The order of precedence is key, label, truncated name."""
     name_tests: list[NameTest] = [is_exact_key, is_key, is_key_or_label]
     if table.has_truncated_names:
         name_tests.append(is_truncated_name)
@@ -61,11 +61,11 @@ def match_field_columns(table: SourceTable, fields: Sequence[FieldDefinition]) -
             if field.key not in columns and column not in columns.values() and name_test(column.name, field)
         ]
         for key, column in pairs:
-            rivals = [pair for pair in pairs if pair[0] == key or pair[1] is column]
-            if len(rivals) > 1:
-                readings = ", ".join(f"column {rival.name!r} as field {rival_key}" for rival_key, rival in rivals)
+            conflicts = [pair for pair in pairs if pair[0] == key or pair[1] is column]
+            if len(conflicts) > 1:
+                descriptions = ", ".join(f"column {item.name!r} as field {item_key}" for item_key, item in conflicts)
                 raise InputError(
-                    f"Ambiguous column names: {readings}. Keep one column for each field, named by its key."
+                    f"Ambiguous column names: {descriptions}. Keep one column for each field, named by its key."
                 )
         columns.update(pairs)
     return columns

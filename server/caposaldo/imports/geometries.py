@@ -10,9 +10,9 @@ from caposaldo.core.errors import InputError
 from caposaldo.imports.cells import parse_column, parse_text
 from caposaldo.imports.numbers import parse_number
 from caposaldo.imports.position_columns import PositionColumns
-from caposaldo.imports.projection import GeometryArray
 from caposaldo.imports.schemas import DecimalSeparator
 from caposaldo.imports.table import ABSENT, GeometryEncoding, SourceColumn, SourceTable
+from caposaldo.objects.projection import GeometryArray
 
 DECODERS: dict[GeometryEncoding, Callable[..., GeometryArray]] = {
     "wkb": shapely.from_wkb,
@@ -53,7 +53,7 @@ def decode_column(table: SourceTable, column: SourceColumn) -> GeometryArray:
     return geometries
 
 
-def simplify_structure(table: SourceTable, geometries: GeometryArray, column_name: str) -> None:
+def normalize_geometries(table: SourceTable, geometries: GeometryArray, column_name: str) -> None:
     """Unwrap one-part collections and drop Z and M, in place."""
     geometries[shapely.is_empty(geometries)] = None
     is_collection = shapely.get_type_id(geometries) >= shapely.GeometryType.MULTIPOINT
@@ -75,7 +75,7 @@ def read_geometries(
     """Return a geometry or None for each row, in the file's coordinate system."""
     if columns.geometry:
         geometries = decode_column(table, columns.geometry)
-        simplify_structure(table, geometries, columns.name)
+        normalize_geometries(table, geometries, columns.name)
         return geometries
     if columns.coordinates:
         return build_points(table, columns.coordinates, separators)

@@ -9,9 +9,9 @@ from pyproj import Geod
 
 from caposaldo.core.errors import InputError
 from caposaldo.imports.position_columns import PositionColumns
-from caposaldo.imports.projection import WGS84, GeometryArray, Projection
 from caposaldo.imports.schemas import ImportOptions
 from caposaldo.imports.table import SourceTable
+from caposaldo.objects.projection import WGS84, GeometryArray, Projection
 
 # The app warns beyond the first distance. A wrong zone or axis order moves a position far beyond the second.
 NOTICE_DISTANCE_KILOMETERS = 1

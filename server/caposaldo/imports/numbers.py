@@ -21,7 +21,7 @@ NON_NUMERIC_PATTERNS = {POINT: re.compile(r"[,\s'\u2019]"), COMMA: re.compile(r"
 
 
 def find_decimal_separators(cells: Iterable[object]) -> set[DecimalSeparator]:
-    """Return each separator that some cell proves: 1,5 proves the comma, and 1,500 proves nothing."""
+    """Return the separators of the unambiguous cells: 1,5 gives the comma, and 1,500 gives none."""
     texts = [cell.strip() for cell in cells if isinstance(cell, str) and ("." in cell or "," in cell)]
     return {
         separator
@@ -35,15 +35,15 @@ def find_decimal_separators(cells: Iterable[object]) -> set[DecimalSeparator]:
 def infer_decimal_separators(
     columns: list[SourceColumn], delimiter: str | None
 ) -> dict[SourceColumn, DecimalSeparator | None]:
-    """Return each column's separator: the one that it proves, else the one on which the whole table agrees."""
-    proven = {column: find_decimal_separators(column.cells) for column in columns}
-    table_separators: set[DecimalSeparator] = set().union(*proven.values())
+    """Return each column's separator: that of its unambiguous cells, or else the only one in the whole table."""
+    separators_by_column = {column: find_decimal_separators(column.cells) for column in columns}
+    table_separators: set[DecimalSeparator] = set().union(*separators_by_column.values())
     # Spreadsheets delimit with commas where the decimal separator is the point, and with semicolons elsewhere.
     if delimiter == ",":
         table_separators.add(POINT)
     elif delimiter == ";" and table_separators:
         table_separators.add(COMMA)
-    candidates = {column: separators or table_separators for column, separators in proven.items()}
+    candidates = {column: separators or table_separators for column, separators in separators_by_column.items()}
     return {column: next(iter(found)) if len(found) == 1 else None for column, found in candidates.items()}
 
 
@@ -54,16 +54,16 @@ def convert_number(text: str, separator: DecimalSeparator) -> float:
 def parse_number_text(text: str, separator: DecimalSeparator | None) -> float:
     if separator and NUMBER_PATTERNS[separator].fullmatch(text):
         return convert_number(text, separator)
-    readings = {convert_number(text, key) for key, pattern in NUMBER_PATTERNS.items() if pattern.fullmatch(text)}
-    if not readings:
+    candidates = {convert_number(text, key) for key, pattern in NUMBER_PATTERNS.items() if pattern.fullmatch(text)}
+    if not candidates:
         raise ValueError(f"{text!r} is not a number")
     if separator:
         raise ValueError(f"{text!r} is not a number with the decimal separator '{separator}'")
-    if len(readings) > 1:
+    if len(candidates) > 1:
         raise ValueError(
-            f"{text!r} can mean {min(readings):g} or {max(readings):g}; pass --decimal-separator with ',' or '.'"
+            f"{text!r} can mean {min(candidates):g} or {max(candidates):g}; pass --decimal-separator with ',' or '.'"
         )
-    return readings.pop()
+    return candidates.pop()
 
 
 def parse_number(cell: object, separator: DecimalSeparator | None) -> float:

@@ -5,7 +5,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 
 from caposaldo.core.errors import InputError
-from caposaldo.imports.names import normalize_name, split_words
+from caposaldo.core.text import normalize_name, split_words
 from caposaldo.imports.schemas import ImportOptions
 from caposaldo.imports.table import SourceColumn, SourceTable
 
@@ -37,13 +37,13 @@ class PositionColumns:
         return self.geometry.name if self.geometry else ", ".join(column.name for column in self.coordinates)
 
 
-def has_name_of(name: str, expected_words: frozenset[str]) -> bool:
+def is_named_with(name: str, expected_words: frozenset[str]) -> bool:
     words = {word for word in split_words(name) if not QUALIFIER_PATTERN.fullmatch(word)}
     return bool(words) and words <= expected_words
 
 
 def is_position_name(name: str) -> bool:
-    return any(has_name_of(name, words) for words in (X_WORDS, Y_WORDS, WKT_WORDS))
+    return any(is_named_with(name, words) for words in (X_WORDS, Y_WORDS, WKT_WORDS))
 
 
 def get_named_column(table: SourceTable, name: str, option_name: str) -> SourceColumn:
@@ -59,7 +59,7 @@ def find_position_columns(
     table: SourceTable, field_columns: Collection[SourceColumn], options: ImportOptions
 ) -> PositionColumns:
     def find_column(words: frozenset[str], remedy: str, allow_field: bool = False) -> SourceColumn | None:
-        columns = [column for column in table.columns if has_name_of(column.name, words)]
+        columns = [column for column in table.columns if is_named_with(column.name, words)]
         columns = [column for column in columns if column not in field_columns] or (columns if allow_field else [])
         if len(columns) > 1:
             names = ", ".join(column.name for column in columns)

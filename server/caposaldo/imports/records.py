@@ -1,9 +1,11 @@
 """Reads a file into attribute values and WGS 84 geometries. Object and address import share this step."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from pathlib import Path
 from typing import cast
+
+import shapely
 
 from caposaldo.core.errors import InputError
 from caposaldo.imports.cells import build_cell_parser, parse_column
@@ -13,11 +15,13 @@ from caposaldo.imports.geometries import read_geometries
 from caposaldo.imports.georeferencing import georeference_geometries
 from caposaldo.imports.numbers import infer_decimal_separators
 from caposaldo.imports.position_columns import PositionColumns, find_position_columns
-from caposaldo.imports.projection import GeometryArray
 from caposaldo.imports.readers import read_table
 from caposaldo.imports.schemas import DecimalSeparator, ImportOptions
 from caposaldo.imports.table import ABSENT, SourceColumn, SourceTable
+from caposaldo.objects.geometry import GEOJSON_TYPES
+from caposaldo.objects.projection import GeometryArray
 from caposaldo.projects.fields import Attributes, FieldDefinition
+from caposaldo.projects.models import GeometryType
 
 
 @dataclass(frozen=True)
@@ -30,12 +34,28 @@ class Records:
     attributes: list[Attributes]
     geometries: GeometryArray
 
+    def select_rows(self, indexes: list[int]) -> "Records":
+        return replace(
+            self,
+            table=replace(self.table, row_numbers=[self.table.row_numbers[index] for index in indexes]),
+            attributes=[self.attributes[index] for index in indexes],
+            geometries=self.geometries[indexes],
+        )
+
     def require_positions(self) -> None:
         if not self.position_columns.name:
             raise InputError(
                 f"No position among the columns {self.table.format_column_names()}. "
                 "Pass --x-field and --y-field for points, or --wkt-field for any geometry."
             )
+
+    def require_geometry_type(self, geometry_type: GeometryType) -> None:
+        """Refuse a file meant for another layer with one message, instead of one for each row."""
+        type_ids = shapely.get_type_id(self.geometries[~shapely.is_missing(self.geometries)])
+        expected_name = GEOJSON_TYPES[geometry_type]
+        if len(type_ids) and shapely.GeometryType[expected_name.upper()] not in type_ids:
+            actual_name = shapely.GeometryType(type_ids[0]).name.lower()
+            raise InputError(f"The file holds {actual_name} geometries, but the destination needs {geometry_type}s.")
 
     def require_columns(self, keys: Sequence[str]) -> None:
         if missing_keys := [key for key in keys if key not in self.field_columns]:

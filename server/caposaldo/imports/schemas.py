@@ -25,6 +25,7 @@ class ImportOptions:
     date_order: DateOrder | None = None
     allow_outside_extent: bool = False
     key_field: str | None = None
+    overwrite_phone_edits: bool = False
     dry_run: bool = False
 
 

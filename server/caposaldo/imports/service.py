@@ -10,14 +10,17 @@ import shapely
 from sqlmodel import Session, func, select
 
 from caposaldo.core.errors import InputError
-from caposaldo.exports.selection import build_layer_condition, count_objects
+from caposaldo.imports.device_edits import keep_device_edits
 from caposaldo.imports.errors import InvalidRowsError
 from caposaldo.imports.matching import (
     StoredObject,
     decode_stored_geometries,
+    find_changed_values,
     get_key_field,
+    is_same_position,
+    list_stored_objects,
     match_stored_objects,
-    normalize_value,
+    reject_duplicate_rows,
 )
 from caposaldo.imports.records import Records, read_records
 from caposaldo.imports.schemas import ImportOptions, ImportResult
@@ -29,25 +32,21 @@ from caposaldo.tables import Layer, Project
 # Read, validate, write.
 STEP_COUNT = 3
 IMPORT_AUTHOR = Author(name="Import")
-# About 5 mm, which exceeds the error of a conversion to another datum and back.
-SAME_POSITION_TOLERANCE_DEGREES = 5e-8
 
 
-def find_changed_values(stored: StoredObject | None, attributes: Attributes) -> Attributes:
-    if stored is None:
-        has_empty_cell = None in attributes.values()
-        return {key: value for key, value in attributes.items() if value is not None} if has_empty_cell else attributes
-    return {key: value for key, value in attributes.items() if value != normalize_value(stored.attributes.get(key))}
+def remove_empty_values(attributes: Attributes) -> Attributes:
+    return {key: value for key, value in attributes.items() if value is not None}
 
 
 def plan_writes(records: Records, layer: Layer, matches: list[StoredObject | None]) -> list[ObjectWrite]:
     """Return a write for each new or changed row, or raise InvalidRowsError."""
     stored_geometries = decode_stored_geometries(matches)
-    keeps_geometry = shapely.is_missing(records.geometries) | shapely.equals_exact(
-        stored_geometries, records.geometries, SAME_POSITION_TOLERANCE_DEGREES
-    )
+    keeps_geometry = shapely.is_missing(records.geometries) | is_same_position(stored_geometries, records.geometries)
     geometries = np.where(keeps_geometry, stored_geometries, records.geometries)
-    changes = [find_changed_values(*pair) for pair in zip(matches, records.attributes, strict=True)]
+    changes = [
+        find_changed_values(stored.attributes, attributes) if stored else remove_empty_values(attributes)
+        for stored, attributes in zip(matches, records.attributes, strict=True)
+    ]
     attribute_rows = [
         stored.attributes | change if stored else change for stored, change in zip(matches, changes, strict=True)
     ]
@@ -87,19 +86,24 @@ def import_objects(
     key = get_key_field(fields, options.key_field).key if options.key_field else None
     report_progress(1, STEP_COUNT)
     records = read_records(path, fields, (layer.key, layer.name), project.extent, options)
+    records.require_geometry_type(layer.geometry_type)
 
     report_progress(2, STEP_COUNT)
-    matches: list[StoredObject | None] = [None] * len(records.attributes)
+    # Two imports at once would each miss the other's new objects, and both create them.
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(layer.id))))
+    row_count = len(records.attributes)
+    matches: list[StoredObject | None] = [None] * row_count
     if key:
         records.require_columns([key])
-        # Two imports at once would each miss the other's new keys, and both create them.
-        session.exec(select(func.pg_advisory_xact_lock(func.hashtext(layer.id))))
         matches = match_stored_objects(session, layer, records, key)
-    elif stored_count := count_objects(session, build_layer_condition(layer)):
+        if not options.overwrite_phone_edits:
+            records, matches = keep_device_edits(session, layer, records, matches, key)
+    elif stored_objects := list_stored_objects(session, layer):
+        reject_duplicate_rows(records, stored_objects)
         records.table.notices.append(
-            f"Objects already in the layer: {stored_count}. Without --key-field, every row is a new object."
+            f"Objects already in the layer: {len(stored_objects)}. Without --key-field, every row is a new object."
         )
-    if not any(matches):
+    if matches and not any(matches):
         records.require_positions()
         records.require_columns([field.key for field in fields if field.required])
 
@@ -108,4 +112,4 @@ def import_objects(
     if writes and not options.dry_run:
         write_objects(session, layer, writes, IMPORT_AUTHOR)
     created_count = sum(stored is None for stored in matches)
-    return ImportResult(created_count, len(writes) - created_count, len(matches) - len(writes), records.table.notices)
+    return ImportResult(created_count, len(writes) - created_count, row_count - len(writes), records.table.notices)

@@ -3,8 +3,8 @@ from collections.abc import Sequence
 import numpy as np
 import shapely
 
-from caposaldo.imports.projection import GeometryArray
 from caposaldo.imports.records import Records
+from caposaldo.objects.projection import GeometryArray
 from caposaldo.objects.validation import find_object_errors
 from caposaldo.projects.fields import Attributes
 from caposaldo.projects.models import Layer
@@ -21,7 +21,7 @@ def add_validation_errors(
     reported_cells |= {(row_number, position_name) for row_number, name in reported_cells if name in coordinate_names}
 
     is_missing = shapely.is_missing(geometries)
-    # An empty point stands in for a missing geometry, and no layer accepts it.
+    # A missing geometry is validated as an empty point, which no layer accepts.
     geometries = np.where(is_missing, np.array(shapely.Point()), geometries)
     for index, errors in find_object_errors(layer, geometries, attribute_rows).items():
         for error in errors:

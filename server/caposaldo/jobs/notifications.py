@@ -9,7 +9,14 @@ from sqlmodel import Session, col, select
 
 from caposaldo.auth.models import Organization, User
 from caposaldo.core.database import get_current_time
-from caposaldo.mail.messages import MailDeliveryError, Mailer, MailMessage, build_invitation, build_licence_notice
+from caposaldo.mail.messages import (
+    MailDeliveryError,
+    Mailer,
+    MailMessage,
+    MailRejectedError,
+    build_invitation,
+    build_licence_notice,
+)
 
 LICENCE_NOTICE_PERIOD = timedelta(days=14)
 
@@ -44,8 +51,11 @@ def _list_licensed_users(session: Session, condition: ColumnElement[bool]) -> Se
 
 
 def _deliver_message(mailer: Mailer, message: MailMessage, user: User) -> bool:
+    """Return False if the next run must retry `message`."""
     try:
         mailer(message)
+    except MailRejectedError as error:
+        logger.error("mail to user %s was refused permanently and is not retried: %s", user.email, error)
     except MailDeliveryError as error:
         logger.warning("mail delivery to user %s failed: %s", user.id, error)
         return False

@@ -6,8 +6,8 @@ from pathlib import Path
 
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
-from caposaldo.admin.time_zone import get_office_date
 from caposaldo.auth.models import Language, Organization, User
+from caposaldo.core.time_zone import get_office_date
 
 _TEMPLATES = Environment(
     loader=FileSystemLoader(Path(__file__).parent / "templates"), autoescape=True, undefined=StrictUndefined
@@ -30,7 +30,11 @@ class MailMessage:
 
 
 class MailDeliveryError(Exception):
-    """The mail server refused the message or could not be reached."""
+    """The mail server could not be reached, or did not accept the message."""
+
+
+class MailRejectedError(MailDeliveryError):
+    """The mail server permanently refused the recipient or the message, so a retry would fail too."""
 
 
 Mailer = Callable[[MailMessage], None]

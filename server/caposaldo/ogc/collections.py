@@ -7,7 +7,7 @@ from sqlmodel import Session
 
 from caposaldo.core.database import get_driver_connection
 from caposaldo.exports.columns import Column, ColumnType
-from caposaldo.exports.selection import build_layer_condition, count_objects
+from caposaldo.objects.selection import build_layer_condition, count_objects
 from caposaldo.ogc.features import build_property_columns
 from caposaldo.ogc.schemas import OgcCollection, OgcExtent, OgcLink, OgcSpatialExtent
 from caposaldo.projects.models import Layer, Project

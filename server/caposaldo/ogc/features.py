@@ -10,7 +10,7 @@ from caposaldo.core.database import get_driver_connection
 from caposaldo.core.errors import NotFoundError
 from caposaldo.core.limits import MAX_PAGE_SIZE
 from caposaldo.exports.columns import Column, build_columns, build_unique_name
-from caposaldo.exports.selection import build_layer_condition, count_objects
+from caposaldo.objects.selection import build_layer_condition, count_objects
 from caposaldo.ogc.schemas import ItemsQuery, split_bbox
 from caposaldo.projects.models import Layer
 

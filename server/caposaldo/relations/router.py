@@ -25,7 +25,7 @@ def push_relation(body: RelationRequest, user: CurrentUser, session: SessionDep)
 
 @router.delete("/{relation_id}")
 def delete_relation(relation_id: UUID, user: CurrentUser, session: SessionDep) -> RelationResponse:
-    """Deletes a relation id for good, even one whose creation has not arrived yet."""
+    """Deletes a relation id permanently, even one whose creation has not arrived yet."""
     relation = service.lock_relation(session, relation_id)
     if relation.project_id is not None and not is_project_granted(session, user, relation.project_id):
         raise NotFoundError("relation", relation_id)

@@ -37,7 +37,7 @@ def create_relation(session: Session, relation_id: UUID, source: FeatureObject, 
         raise CodedError("selfRelation", objectId=str(source.id))
     if target.layer_id not in session.get_one(Layer, source.layer_id).relation_targets:
         raise CodedError("relationNotAllowed", fromLayerId=source.layer_id, toLayerId=target.layer_id)
-    relation.change_number = _take_change_number(session, source.project_id)
+    relation.change_number = _allocate_change_number(session, source.project_id)
     relation.project_id = source.project_id
     relation.from_object_id = source.id
     relation.to_object_id = target.id
@@ -47,7 +47,7 @@ def create_relation(session: Session, relation_id: UUID, source: FeatureObject, 
 def delete_relation(session: Session, relation: Relation) -> None:
     """Mark a row from `lock_relation` as deleted."""
     if relation.project_id is not None and not relation.deleted:
-        relation.change_number = _take_change_number(session, relation.project_id)
+        relation.change_number = _allocate_change_number(session, relation.project_id)
     relation.deleted = True
     session.flush()
 
@@ -57,7 +57,7 @@ def list_live_relations(session: Session, project_id: str) -> list[tuple[UUID, U
     return get_driver_connection(session).execute(_LIVE_RELATIONS, [project_id]).fetchall()
 
 
-def _take_change_number(session: Session, project_id: str) -> int:
+def _allocate_change_number(session: Session, project_id: str) -> int:
     """Increment the project's change counter, which stays locked until commit."""
     statement = (
         update(Project)

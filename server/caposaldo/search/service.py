@@ -1,7 +1,5 @@
 """Address search by trigram similarity, which tolerates small typos and any word order."""
 
-import re
-import unicodedata
 from collections.abc import Iterable
 from typing import NamedTuple
 
@@ -9,6 +7,7 @@ from psycopg.rows import class_row
 from sqlmodel import Session, col, delete
 
 from caposaldo.core.database import get_driver_connection
+from caposaldo.core.text import split_words
 from caposaldo.search.models import Address
 from caposaldo.search.schemas import AddressResult
 
@@ -56,7 +55,4 @@ def find_addresses(session: Session, project_ids: list[str], query: str) -> list
 
 
 def normalize_text(text: str) -> str:
-    """Return the words of `text` in lower case, without accents and punctuation."""
-    decomposed = unicodedata.normalize("NFKD", text.casefold())
-    unaccented = "".join(character for character in decomposed if not unicodedata.combining(character))
-    return " ".join(re.findall(r"\w+", unaccented))
+    return " ".join(split_words(text))

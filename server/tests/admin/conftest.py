@@ -13,9 +13,7 @@ class CommandResult(NamedTuple):
 
 
 @pytest.fixture
-def run_cli(session, database_url, monkeypatch, capsys):
-    monkeypatch.setenv("DATABASE_URL", database_url)
-
+def run_cli(session, command_environment, capsys):
     def run_cli(command_line):
         session.commit()
         status = run_command(shlex.split(command_line))

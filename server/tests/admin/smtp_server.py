@@ -9,7 +9,7 @@ from aiosmtpd.controller import Controller
 class LoopbackSmtpServer:
     def __init__(self, **controller_options):
         self.messages = []
-        self.refused_recipients = set()
+        self.recipient_replies = {}
         with socket.create_server(("127.0.0.1", 0)) as probe:
             self.port = probe.getsockname()[1]
         self._options = {
@@ -25,8 +25,10 @@ class LoopbackSmtpServer:
     def stop(self):
         self._controller.stop()
 
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return self.recipient_replies.get(address, "250 OK")
+
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        if self.refused_recipients & set(envelope.rcpt_tos):
-            return "550 No such mailbox"
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"

@@ -20,7 +20,8 @@ def test_no_arguments_lists_the_command_groups(run_cli):
         ("users list", "No such command 'users'"),
         ("organization create acme", "Missing option '--name'"),
         ("user update a@acme.example --role chief", "'chief'"),
-        ("user update a@acme.example --licence-valid-until 31/12/2030", "31/12/2030"),
+        ("user update a@acme.example --licence-valid-until 31/12/2030", "in the form YYYY-MM-DD"),
+        ("object import water hydrants.csv", "Usage: caposaldo object import"),
         ("project apply absent.yaml", "absent.yaml"),
         ("member list absent", "project absent not found"),
         ("member list citt\udce0", "is not valid utf-8 text"),
@@ -39,7 +40,7 @@ def test_mistake_gives_one_line_and_a_non_zero_status(run_cli, command_line, exp
 def test_missing_database_url_is_named(run_cli, monkeypatch):
     monkeypatch.delenv("DATABASE_URL")
 
-    assert "DATABASE_URL: Field required" in run_cli("user list").error
+    assert "DATABASE_URL is not set" in run_cli("user list").error
 
 
 def test_unreachable_database_gives_one_line_without_the_password(run_cli, monkeypatch, tmp_path):

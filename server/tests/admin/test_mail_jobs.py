@@ -103,12 +103,25 @@ def test_invitation_waits_for_the_mail_server(operator, smtp_server, send_due_ma
 
 
 def test_refused_recipient_does_not_hold_back_the_others(session, smtp_server, send_due_mail):
-    smtp_server.refused_recipients.add(create_user(session, "Anna").email)
+    smtp_server.recipient_replies[create_user(session, "Anna").email] = "550 No such mailbox"
     create_user(session, "Bruno")
 
     send_due_mail()
 
     assert [message["To"].addresses[0].username for message in smtp_server.messages] == ["bruno"]
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_count"), [("550 No such mailbox", 0), ("450 Try later", 1), ("530 Login required", 1)]
+)
+def test_refusal_is_retried_unless_it_is_permanent(operator, smtp_server, send_due_mail, reply, expected_count):
+    smtp_server.recipient_replies[operator.email] = reply
+    send_due_mail()
+    smtp_server.recipient_replies.clear()
+
+    send_due_mail()
+
+    assert len(smtp_server.messages) == expected_count
 
 
 def test_removed_user_gets_no_mail(session, smtp_server, send_due_mail):

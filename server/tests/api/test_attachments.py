@@ -3,8 +3,9 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
-from caposaldo.core.limits import MAX_ATTACHMENT_BYTES
 from tests.support.api import build_image, build_write, create_id, push_write, upload_photo
+
+MAX_ATTACHMENT_BYTES = 15_000_000
 
 
 def download_thumbnail(client, attachment_id):

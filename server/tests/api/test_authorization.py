@@ -69,14 +69,14 @@ def send_request(ids, hydrants):
 
 
 @pytest.fixture
-def outsider_client(create_client, session):
+def non_member_client(create_client, session):
     """A member of another project."""
     other_project = create_project(session, "parks")
     return create_client(create_user(session, "Paolo", [other_project]))
 
 
 @pytest.fixture
-def trees(session, outsider_client):
+def trees(session, non_member_client):
     return create_layer(session, session.get(Project, "parks"), "trees", relation_targets=["trees"])
 
 
@@ -96,7 +96,7 @@ def create_key_client(create_client, session, project):
 
 
 @pytest.mark.parametrize("operation_id", OPERATIONS)
-def test_only_an_authorized_caller_gets_an_answer(operation_id, send_request, create_client, session, project):
+def test_only_an_authorized_caller_gets_data(operation_id, send_request, create_client, session, project):
     other_project = create_project(session, "parks")
     expiry = get_current_time() - timedelta(days=1)
     refused_clients = {
@@ -110,8 +110,8 @@ def test_only_an_authorized_caller_gets_an_answer(operation_id, send_request, cr
     }
     member_client = create_client(create_user(session, "M", [project], role="lead"))
     key_client = create_key_client(create_client, session, project)
-    stranger_status = 200 if operation_id in SELF_SCOPED_OPERATIONS else 404
-    expected_statuses = [401] * 6 if operation_id in OGC_OPERATIONS else [401, 401, 403, 403, *[stranger_status] * 2]
+    non_member_status = 200 if operation_id in SELF_SCOPED_OPERATIONS else 404
+    expected_statuses = [401] * 6 if operation_id in OGC_OPERATIONS else [401, 401, 403, 403, *[non_member_status] * 2]
     tables = dump_tables(session)
 
     responses = [send_request(client, operation_id) for client in refused_clients.values()]
@@ -131,31 +131,31 @@ def test_stored_result_is_not_replayed_after_the_membership_ends(operator_client
     assert api.push_write(operator_client, body).status_code == 404
 
 
-def test_object_of_another_project_is_not_revealed_by_a_conflict(outsider_client, trees, ids):
-    assert api.update_object(outsider_client, trees, ids["object_id"], 7).status_code == 404
+def test_object_of_another_project_is_not_revealed_by_a_conflict(non_member_client, trees, ids):
+    assert api.update_object(non_member_client, trees, ids["object_id"], 7).status_code == 404
 
 
-def test_layer_of_another_project_cannot_be_written(outsider_client, hydrants):
-    assert api.push_write(outsider_client, api.build_write(hydrants, projectId="parks")).status_code == 404
+def test_layer_of_another_project_cannot_be_written(non_member_client, hydrants):
+    assert api.push_write(non_member_client, api.build_write(hydrants, projectId="parks")).status_code == 404
 
 
-def test_photo_of_another_project_cannot_be_listed(outsider_client, trees, ids):
+def test_photo_of_another_project_cannot_be_listed(non_member_client, trees, ids):
     body = api.build_write(trees, attachmentIds=[ids["attachment_id"]])
 
-    assert api.push_write(outsider_client, body).status_code == 404
+    assert api.push_write(non_member_client, body).status_code == 404
 
 
-def test_photo_id_of_another_project_cannot_be_uploaded(outsider_client, ids):
-    assert api.upload_photo(outsider_client, projectId="parks", localId=ids["attachment_id"]).status_code == 404
+def test_photo_id_of_another_project_cannot_be_uploaded(non_member_client, ids):
+    assert api.upload_photo(non_member_client, projectId="parks", localId=ids["attachment_id"]).status_code == 404
 
 
-def test_object_of_another_project_cannot_be_linked(outsider_client, trees, ids):
-    tree_id = api.create_object(outsider_client, trees)
+def test_object_of_another_project_cannot_be_linked(non_member_client, trees, ids):
+    tree_id = api.create_object(non_member_client, trees)
 
-    assert api.push_relation(outsider_client, tree_id, ids["object_id"]).status_code == 404
+    assert api.push_relation(non_member_client, tree_id, ids["object_id"]).status_code == 404
 
 
-def test_relation_id_of_another_project_cannot_be_reused(outsider_client, trees, ids):
-    tree_ids = [api.create_object(outsider_client, trees) for _ in range(2)]
+def test_relation_id_of_another_project_cannot_be_reused(non_member_client, trees, ids):
+    tree_ids = [api.create_object(non_member_client, trees) for _ in range(2)]
 
-    assert api.push_relation(outsider_client, *tree_ids, ids["relation_id"]).status_code == 404
+    assert api.push_relation(non_member_client, *tree_ids, ids["relation_id"]).status_code == 404

@@ -45,12 +45,19 @@ def test_pair_linked_in_both_directions_keeps_both_ids_and_counts_once(operator_
     assert len(list_live_relations(session, "water")) == 1
 
 
+def test_relation_to_a_deleted_object_is_not_live(operator_client, hydrant_id, pipe_id, session):
+    delete_object(operator_client, pipe_id, 1)
+
+    push_relation(operator_client, hydrant_id, pipe_id).raise_for_status()
+
+    assert list_live_relations(session, "water") == []
+
+
 def test_relation_to_a_deleted_object_becomes_live_when_it_is_restored(
     operator_client, pipes, hydrant_id, pipe_id, session
 ):
     delete_object(operator_client, pipe_id, 1)
     push_relation(operator_client, hydrant_id, pipe_id).raise_for_status()
-    assert list_live_relations(session, "water") == []
 
     update_object(operator_client, pipes, pipe_id, 2, force=True)
 

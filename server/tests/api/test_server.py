@@ -27,7 +27,9 @@ def test_production_entry_names_its_missing_secrets(settings):
     result = import_production_entry({"DATABASE_URL": settings.database_url, "MEDIA_URL": settings.media_url})
 
     assert result.returncode == 1
-    assert result.stderr == "invalid environment: SESSION_SECRET: Field required; GOOGLE_CLIENT_IDS: Field required\n"
+    assert result.stderr == (
+        "environment variable SESSION_SECRET is not set; environment variable GOOGLE_CLIENT_IDS is not set\n"
+    )
 
 
 def test_production_entry_loads_with_a_complete_environment(settings):
@@ -54,7 +56,7 @@ def test_unavailable_database_returns_503_with_retry_after(settings):
     assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
 
 
-def test_server_recovers_after_its_connections_are_cut(operator_client, session):
+def test_server_recovers_after_its_connections_are_terminated(operator_client, session):
     operator_client.get("/projects").raise_for_status()
     other_connections = "pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
     session.exec(text(f"SELECT pg_terminate_backend(pid, 5000) FROM {other_connections}"))

@@ -13,11 +13,7 @@ from caposaldo.exports.service import begin_snapshot, export_objects
 from tests.support.api import build_image, create_id, create_object, delete_object, push_relation, upload_photo
 from tests.support.exchange import export_file, read_dataset_rows
 
-
-@pytest.fixture(autouse=True)
-def environment(monkeypatch, settings):
-    monkeypatch.setenv("DATABASE_URL", settings.database_url)
-    monkeypatch.setenv("MEDIA_URL", settings.media_url)
+pytestmark = pytest.mark.usefixtures("command_environment")
 
 
 def test_command_exports_every_layer(hydrants, pipes, tmp_path):
@@ -93,12 +89,15 @@ def test_gdal_reads_the_workbook_with_its_types(session, hydrants, operator_clie
     assert (row["code"], row["pressure"], row["inspected"]) == ("007", 1.5, date(2024, 2, 1))
 
 
-def test_csv_text_is_not_a_formula(session, hydrants, operator_client, tmp_path):
-    create_object(operator_client, hydrants, attributes={"code": "=1+1"})
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("=1+1", "'=1+1"), ("a;=1+1;@b", "a;'=1+1;'@b"), ("a\n+1", "a\n'+1"), ("\t=1", "'\t=1"), ("a-1=b", "a-1=b")],
+)
+def test_csv_text_is_not_a_formula(session, hydrants, operator_client, tmp_path, text, expected):
+    create_object(operator_client, hydrants, attributes={"code": text})
 
-    lines = export_file(session, [hydrants], tmp_path / "export.csv").read_text("utf-8-sig").splitlines()
-
-    assert next(csv.DictReader(lines))["code"] == "'=1+1"
+    with export_file(session, [hydrants], tmp_path / "export.csv").open(encoding="utf-8-sig", newline="") as file:
+        assert next(csv.DictReader(file))["code"] == expected
 
 
 def test_archive_holds_each_photo_at_its_listed_path(session, hydrants, operator_client, tmp_path):
@@ -116,7 +115,23 @@ def test_photo_that_is_not_uploaded_is_reported(hydrants, operator_client, tmp_p
 
     run_command(["object", "export", "water", str(tmp_path / "export.zip")])
 
-    assert "Photos not uploaded yet, listed without a path: 1" in capsys.readouterr().out
+    assert "missing from MEDIA_URL, listed without a path: 1" in capsys.readouterr().out
+
+
+def test_archive_is_refused_if_media_url_has_no_photo(session, hydrants, operator_client, tmp_path, monkeypatch):
+    create_object(operator_client, hydrants, attachmentIds=[upload_photo(operator_client).json()["localId"]])
+    monkeypatch.setenv("MEDIA_URL", str(tmp_path / "absent"))
+
+    with pytest.raises(InputError, match="MEDIA_URL has none of the 1 uploaded photos"):
+        export_file(session, [hydrants], tmp_path / "export.zip")
+
+
+def test_unknown_media_url_protocol_gives_one_line(hydrants, tmp_path, monkeypatch, capsys):
+    monkeypatch.setenv("MEDIA_URL", "unknown://photos")
+
+    run_command(["object", "export", "water", str(tmp_path / "export.zip")])
+
+    assert capsys.readouterr().err.startswith("Error: environment variable MEDIA_URL is invalid")
 
 
 def test_sync_during_the_export_does_not_enter_it(engine, hydrants, pipes, operator_client, tmp_path):

@@ -20,6 +20,7 @@ TEXTS = [
     "'=1+1",
     "-5",
     "@a",
+    "a;=1;'-2\n+3",
     'a,"b";c',
     "one\ntwo",
     "città 🚒",
@@ -37,11 +38,7 @@ ATTRIBUTE_ROWS = [
     *({"code": text} for text in TEXTS),
 ]
 
-
-@pytest.fixture(autouse=True)
-def environment(monkeypatch, settings):
-    monkeypatch.setenv("DATABASE_URL", settings.database_url)
-    monkeypatch.setenv("MEDIA_URL", settings.media_url)
+pytestmark = pytest.mark.usefixtures("command_environment")
 
 
 @pytest.fixture

@@ -5,10 +5,7 @@ from caposaldo.cli.main import run_command
 from tests.support.api import pull_page
 from tests.support.exchange import list_objects, write_text
 
-
-@pytest.fixture(autouse=True)
-def environment(monkeypatch, database_url):
-    monkeypatch.setenv("DATABASE_URL", database_url)
+pytestmark = pytest.mark.usefixtures("command_environment")
 
 
 def test_imported_object_reaches_a_device(hydrants, operator_client, tmp_path):
@@ -38,7 +35,7 @@ def test_failed_import_prints_every_invalid_row(hydrants, tmp_path, capsys, row_
 def test_unknown_layer_lists_the_layers(hydrants, tmp_path, capsys):
     run_command(["object", "import", "water", "valves", str(write_text(tmp_path / "sample.csv", "code"))])
 
-    assert "no layer 'valves'. Its layers: hydrants" in capsys.readouterr().err
+    assert "no layer 'valves'; its layers are: hydrants" in capsys.readouterr().err
 
 
 def test_imported_address_is_found_by_search(operator_client, tmp_path):
@@ -49,6 +46,14 @@ def test_imported_address_is_found_by_search(operator_client, tmp_path):
     [address] = operator_client.get("/search", params={"q": "piazza unita"}).json()
     assert "Piazza Unità 1/A" in address["label"]
     assert (address["longitude"], address["latitude"]) == (11.05, 46.05)
+
+
+@pytest.mark.parametrize("command", [["object", "import", "water", "hydrants"], ["address", "import", "water"]])
+def test_both_commands_accept_the_source_options(hydrants, tmp_path, command):
+    path = write_text(tmp_path / "sample.csv", "code;street;a;b", "A;Via Roma;658.600;5.101.600")
+    options = ["--x-field", "a", "--y-field", "b", "--crs", "EPSG:32632", "--decimal-separator", ","]
+
+    assert run_command([*command, str(path), *options]) == 0
 
 
 def test_invalid_address_file_keeps_the_earlier_addresses(operator_client, tmp_path):

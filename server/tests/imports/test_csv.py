@@ -109,6 +109,7 @@ def test_unknown_column_is_named_in_a_notice(session, hydrants, path):
         (["A,11,46"], "No header"),
         (["kind,x,y", "pillar,11,46"], "No column for the field code"),
         (["code,kind", "A,pillar"], "Pass --x-field and --y-field"),
+        (["code,wkt", 'A,"LINESTRING (11 46, 11.1 46)"'], "holds linestring geometries, but the destination needs p"),
         (["code,code,x,y", "A,B,11,46"], "Ambiguous column names"),
         (["code,x,y,lon,lat", "A,1,2,11,46"], "Several columns could hold the position: x, lon"),
         (["x,y,code", '11,46,"A', "11,46,B"], "Row 2 has a misplaced quote"),

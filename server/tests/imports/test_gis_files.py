@@ -111,7 +111,9 @@ def test_z_is_dropped_with_a_notice(session, hydrants, tmp_path):
     ],
 )
 def test_unusable_geometry_is_a_row_error(session, zones, tmp_path, wkt, expected_cause):
-    [(_, column, cause)] = find_row_errors(session, zones, write_text(tmp_path / "a.csv", "code;WKT", f"A;{wkt}"))
+    path = write_text(tmp_path / "a.csv", "code;WKT", f"A;{wkt}", "B;POLYGON ((11 46, 11.1 46, 11.1 46.1, 11 46))")
+
+    [(_, column, cause)] = find_row_errors(session, zones, path)
 
     assert column == "WKT"
     assert expected_cause in cause

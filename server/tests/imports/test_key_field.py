@@ -107,3 +107,19 @@ def test_key_of_several_stored_objects_is_a_row_error(session, hydrants, operato
 def test_unknown_key_field_lists_the_fields(session, hydrants, tmp_path):
     with pytest.raises(InputError, match="not a field of the layer: code, kind"):
         import_file(session, hydrants, write_text(tmp_path / "a.csv", "code,x,y", "A,11,46"), key_field="serial")
+
+
+def test_same_file_without_a_key_field_is_refused(session, hydrants, tmp_path):
+    path = write_text(tmp_path / "sample.csv", "code,pressure,x,y", "A,,11.0123456789012,46")
+    import_file(session, hydrants, path)
+
+    with pytest.raises(InputError, match="same position and values: 1, from row 2"):
+        import_file(session, hydrants, path)
+
+
+def test_other_values_at_a_stored_position_are_added_without_a_key_field(session, hydrants, tmp_path):
+    import_file(session, hydrants, write_text(tmp_path / "first.csv", "code,x,y", "A,11,46"))
+
+    result = import_file(session, hydrants, write_text(tmp_path / "second.csv", "code,x,y", "B,11,46"))
+
+    assert result.created_count == 1

@@ -3,7 +3,7 @@ import io
 from pathlib import Path
 
 from caposaldo.core.errors import InputError
-from caposaldo.exports.formula_escape import unescape_formula
+from caposaldo.core.formula_escape import unescape_formulas
 from caposaldo.imports.readers.grid import build_table, count_known_columns
 from caposaldo.imports.readers.selection import TableSelector
 from caposaldo.imports.readers.text import decode_text
@@ -41,6 +41,6 @@ def read_csv(path: Path, selector: TableSelector) -> SourceTable:
     table = build_table(rows, selector, delimiter)
     for column in table.columns:
         column.cells[:] = [
-            unescape_formula(cell) if isinstance(cell, str) and cell[:1] == "'" else cell for cell in column.cells
+            unescape_formulas(cell) if isinstance(cell, str) and "'" in cell else cell for cell in column.cells
         ]
     return table

@@ -2,7 +2,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
 from caposaldo.core.errors import InputError
-from caposaldo.imports.names import normalize_name
+from caposaldo.core.text import normalize_name
 
 
 @dataclass(frozen=True)
@@ -14,7 +14,7 @@ class TableSelector:
     source_layer: str | None
 
     def select_source_index(self, names: list[str], candidate_indexes: list[int]) -> int:
-        """Return the index in `names` of the requested source, the only candidate, or the destination's namesake."""
+        """Return the index of the requested source, the only candidate, or the one with the destination's name."""
         if self.source_layer is None and len(candidate_indexes) == 1:
             return candidate_indexes[0]
         expected_names = {normalize_name(name) for name in self.destination_names}

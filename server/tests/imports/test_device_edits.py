@@ -1,0 +1,103 @@
+"""A file is imported, a phone changes its object, and a file is imported again."""
+
+import pytest
+
+from tests.support.api import delete_object, update_object
+from tests.support.exchange import import_file, list_attributes, list_geometries, list_objects, write_text
+
+HEADER = "code,pressure,couplings,x,y"
+ORIGINAL_ROW = "A,4,,11.05,46.05"
+MOVED_POINT = {"type": "Point", "coordinates": [11.06, 46.06]}
+
+
+@pytest.fixture
+def import_rows(session, hydrants, tmp_path):
+    return lambda *rows, **options: import_file(
+        session, hydrants, write_text(tmp_path / "sample.csv", HEADER, *rows), key_field="code", **options
+    )
+
+
+@pytest.fixture
+def object_id(session, hydrants, import_rows):
+    import_rows(ORIGINAL_ROW)
+    return str(list_objects(session, hydrants)[0].id)
+
+
+@pytest.fixture
+def edit_on_phone(operator_client, hydrants, object_id):
+    def edit_on_phone(changed_attributes, **overrides):
+        attributes = {"code": "A", "pressure": 4} | changed_attributes
+        update_object(operator_client, hydrants, object_id, 1, attributes=attributes, **overrides).raise_for_status()
+
+    return edit_on_phone
+
+
+@pytest.mark.parametrize("changed_attributes", [{"pressure": 5}, {"pressure": None}, {"couplings": 2}, {"code": "B"}])
+def test_same_file_keeps_a_value_from_a_phone(session, hydrants, import_rows, edit_on_phone, changed_attributes):
+    edit_on_phone(changed_attributes)
+
+    import_rows(ORIGINAL_ROW)
+
+    assert list_attributes(session, hydrants) == [{"code": "A", "pressure": 4} | changed_attributes]
+
+
+def test_same_file_keeps_a_position_from_a_phone(session, hydrants, import_rows, edit_on_phone):
+    edit_on_phone({}, geometry=MOVED_POINT)
+
+    import_rows(ORIGINAL_ROW)
+
+    assert list_geometries(session, hydrants)[0].wkt == "POINT (11.06 46.06)"
+
+
+def test_same_file_does_not_create_an_object_deleted_on_a_phone(operator_client, import_rows, object_id):
+    delete_object(operator_client, object_id, 1)
+
+    assert import_rows(ORIGINAL_ROW).created_count == 0
+
+
+def test_row_after_a_skipped_row_is_imported(session, hydrants, operator_client, import_rows, object_id):
+    delete_object(operator_client, object_id, 1)
+
+    import_rows(ORIGINAL_ROW, "B,6,,11.05,46.05")
+
+    assert list_attributes(session, hydrants) == [{"code": "B", "pressure": 6}]
+
+
+def test_outdated_row_is_counted_in_a_notice(import_rows, edit_on_phone):
+    edit_on_phone({"pressure": 5})
+
+    assert "older than an edit or a delete on a phone: 1" in import_rows(ORIGINAL_ROW).notices[0]
+
+
+def test_new_value_in_an_outdated_row_is_applied(session, hydrants, import_rows, edit_on_phone):
+    edit_on_phone({"pressure": 5})
+
+    import_rows("A,4,3,11.05,46.05")
+
+    assert list_attributes(session, hydrants) == [{"code": "A", "pressure": 5, "couplings": 3}]
+
+
+def test_value_from_a_phone_survives_later_imports(session, hydrants, import_rows, edit_on_phone):
+    edit_on_phone({"pressure": 5})
+    import_rows("A,4,3,11.05,46.05")
+
+    import_rows("A,4,1,11.05,46.05")
+
+    assert list_attributes(session, hydrants)[0]["pressure"] == 5
+
+
+def test_value_that_only_an_import_replaced_can_return(session, hydrants, import_rows, edit_on_phone):
+    edit_on_phone({"couplings": 2})
+    import_rows("A,7,2,11.05,46.05")
+
+    import_rows("A,4,2,11.05,46.05")
+
+    assert list_attributes(session, hydrants)[0]["pressure"] == 4
+
+
+def test_overwrite_option_brings_back_the_value_of_the_file(session, hydrants, import_rows, edit_on_phone):
+    edit_on_phone({"pressure": 5})
+
+    import_rows(ORIGINAL_ROW, overwrite_phone_edits=True)
+
+    assert list_attributes(session, hydrants)[0]["pressure"] == 4
