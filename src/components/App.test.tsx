@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import App from '../../App';
 import { buildApiSession } from '../../tests/support/apiBuilders';
@@ -40,7 +41,8 @@ async function signInAndRelaunch(userOverrides, prepareLaunch) {
   await screen.findByText('No projects assigned yet.');
   screen.unmount();
   prepareLaunch();
-  render(<App platform={platform} />);
+  // A new process has a platform object of its own.
+  render(<App platform={{ ...platform }} />);
 }
 
 function goOffline() {
@@ -105,6 +107,33 @@ test('is read-only offline after the last known expiry', async () => {
   await signInAndRelaunch({ licenceValidUntil: '2020-01-01T00:00:00Z' }, goOffline);
 
   expect(await screen.findByText(/Read-only/)).toBeOnTheScreen();
+});
+
+test('takes up a renewed licence on returning to the foreground', async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  respondWith(200, buildApiSession({ licenceValidUntil: '2020-01-01T00:00:00Z' }));
+  await signIn();
+  await screen.findByText('No projects assigned yet.');
+  respondWith(200, buildApiSession());
+
+  await act(async () =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
+  );
+
+  await waitFor(() => expect(screen.queryByText(/Read-only/)).not.toBeOnTheScreen());
+});
+
+test('opens the database once when the app mounts again in the same process', async () => {
+  const openDatabase = jest.spyOn(platform, 'openDatabase');
+  respondWith(200, buildApiSession());
+  await signIn();
+  await screen.findByText('No projects assigned yet.');
+  screen.unmount();
+
+  render(<App platform={platform} />);
+
+  await screen.findByText('No projects assigned yet.');
+  expect(openDatabase).toHaveBeenCalledTimes(1);
 });
 
 test('switches language on the sign-in screen', async () => {

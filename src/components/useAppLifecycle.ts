@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { i18n, toLanguage } from '../i18n';
+import type { AppStore } from '../store/createAppStore';
 import { useAppStore, useAppStoreApi } from '../store/hooks';
 
 const LICENCE_EXPIRY_POLL_MS = 60_000;
@@ -27,21 +28,26 @@ export function useAppLifecycle(): void {
   }, [store]);
 
   useEffect(() => {
-    // A failed check leaves the last known expiry in force, which is the offline rule.
-    if (isOnline && accountId)
-      store
-        .getState()
-        .checkLicence()
-        .catch(() => undefined);
+    if (accountId) checkLicenceIfOnline(store);
   }, [store, isOnline, accountId]);
 
   useEffect(() => {
     const { updateReadOnly } = store.getState();
     const timer = setInterval(updateReadOnly, LICENCE_EXPIRY_POLL_MS);
-    const subscription = AppState.addEventListener('change', updateReadOnly);
+    const subscription = AppState.addEventListener('change', (status) => {
+      updateReadOnly();
+      // A phone keeps the process for days, during which the office may renew an expired licence.
+      if (status === 'active' && store.getState().isReadOnly) checkLicenceIfOnline(store);
+    });
     return () => {
       clearInterval(timer);
       subscription.remove();
     };
   }, [store]);
+}
+
+/** A failed check leaves the last known expiry in force, which is the offline rule. */
+function checkLicenceIfOnline(store: AppStore): void {
+  const { isOnline, checkLicence } = store.getState();
+  if (isOnline) checkLicence().catch(() => undefined);
 }

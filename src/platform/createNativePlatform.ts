@@ -7,6 +7,7 @@ import { cryptoProvider } from './native/cryptoProvider';
 import { fileStorage } from './native/fileStorage';
 import { googleTokenProvider } from './native/googleTokenProvider';
 import IosDatePicker from './native/IosDatePicker';
+import IosMarker from './native/IosMarker';
 import { createLocationSource } from './native/locationSource';
 import { createNetworkStatus } from './native/networkStatus';
 import { photoSource } from './native/photoSource';
@@ -22,7 +23,7 @@ export function createNativePlatform(apiBaseUrl: string): DevicePlatform {
     secureStorage,
     crypto: cryptoProvider,
     openDatabase: (name) => openDatabaseAsync(name),
-    map: { MapView, UrlTile, Marker, Polyline, Polygon, Circle },
+    map: { MapView, UrlTile, Marker: Platform.OS === 'ios' ? IosMarker : Marker, Polyline, Polygon, Circle },
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     networkStatus: createNetworkStatus(),
     location: createLocationSource(),

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { DevicePlatform } from '../platform/types';
 import { createDrawingSlice } from './drawingSlice';
 import { createGpsSlice } from './gpsSlice';
 import { createNetworkSlice } from './networkSlice';
@@ -10,6 +11,8 @@ import type { AppState, StoreDependencies } from './types';
 
 export type AppStore = StoreApi<AppState>;
 
+const storesByPlatform = new WeakMap<DevicePlatform, AppStore>();
+
 export function createAppStore(dependencies: StoreDependencies): AppStore {
   return createStore<AppState>()((...storeApi) => ({
     ...createDrawingSlice(dependencies)(...storeApi),
@@ -19,4 +22,14 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
     ...createSettingsSlice(dependencies)(...storeApi),
     ...createSyncSlice(dependencies)(...storeApi),
   }));
+}
+
+/**
+ * Returns the one store of `platform`. Android mounts the app again in the same process when it recreates the activity,
+ * and a second store would use the open SQLite connection without the first one's mutex.
+ */
+export function getAppStore(platform: DevicePlatform): AppStore {
+  const store = storesByPlatform.get(platform) ?? createAppStore({ platform });
+  storesByPlatform.set(platform, store);
+  return store;
 }

@@ -2,6 +2,13 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { photoSource } from './photoSource';
 
+const mockDeleteFile = jest.fn();
+
+jest.mock('expo-file-system', () => ({
+  File: function File(uri) {
+    return { delete: () => mockDeleteFile(uri) };
+  },
+}));
 jest.mock('./photoEncoder', () => ({ encodePhoto: async (uri) => `${uri}.jpg` }));
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
@@ -22,6 +29,14 @@ test('returns the re-encoded camera photo', async () => {
   picker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'camera' }] });
 
   expect(await photoSource.takePhoto()).toEqual({ status: 'picked', uris: ['camera.jpg'] });
+});
+
+test("deletes the picker's copy after encoding it", async () => {
+  picker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'camera' }] });
+
+  await photoSource.takePhoto();
+
+  expect(mockDeleteFile.mock.calls).toEqual([['camera']]);
 });
 
 test('returns no photo when the camera is cancelled', async () => {

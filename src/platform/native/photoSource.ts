@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { PhotoSource } from '../types';
@@ -9,7 +10,11 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', q
 /** Encodes one photo at a time, so that only one bitmap is in memory. */
 async function encodeAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<string[]> {
   const uris: string[] = [];
-  for (const asset of assets) uris.push(await encodePhoto(asset.uri));
+  for (const asset of assets) {
+    uris.push(await encodePhoto(asset.uri));
+    // The picker's full-size copy takes several megabytes of the cache directory.
+    new File(asset.uri).delete();
+  }
   return uris;
 }
 

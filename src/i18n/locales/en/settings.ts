@@ -16,6 +16,7 @@ export default {
   removeOfflineData: 'Remove offline data',
   removalBlocked_one: 'Sync 1 change before removing.',
   removalBlocked_other: 'Sync {{count, number}} changes before removing.',
+  removalDuringSync: 'Wait for the sync to finish.',
   removalTitle: 'Remove offline data?',
   removalMessage: 'The map, objects and photos of {{name}} are removed from this phone. They stay on the server.',
   remove: 'Remove',

@@ -18,6 +18,7 @@ export default {
   removeOfflineData: 'Rimuovi dati offline',
   removalBlocked_one: 'Prima di rimuovere, sincronizza 1 modifica.',
   removalBlocked_other: 'Prima di rimuovere, sincronizza {{count, number}} modifiche.',
+  removalDuringSync: 'Attendi la fine della sincronizzazione.',
   removalTitle: 'Rimuovere i dati offline?',
   removalMessage: 'Mappa, oggetti e foto di {{name}} vengono rimossi da questo telefono. Restano sul server.',
   remove: 'Rimuovi',

@@ -31,7 +31,12 @@ export default function Screen({
   return (
     <View style={styles.screen}>
       {/* Android draws edge to edge and does not resize the window, so both platforms need the padding. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, whose inset would otherwise show as a gap above it.
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.fill}
+      >
         <ScreenHeader {...header} />
         <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>
           {isScrollable ? (

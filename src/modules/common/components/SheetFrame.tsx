@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,8 +54,9 @@ export default function SheetFrame({
       topInset={insets.top}
       onClose={onClose}
       backdropComponent={hasBackdrop ? Backdrop : undefined}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      // Screen readers would announce the default background and handle as sliders, in English.
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View testID={testID} style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
@@ -77,9 +79,24 @@ function Backdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} />;
 }
 
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  return <View style={styles.handle} />;
+}
+
 const styles = StyleSheet.create({
-  background: { borderRadius: radius.sheet, backgroundColor: colors.card, ...shadows.sheet },
-  handle: { width: 40, backgroundColor: colors.disabled },
+  background: { pointerEvents: 'none', borderRadius: radius.sheet, backgroundColor: colors.card, ...shadows.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    margin: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.disabled,
+  },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   title: { flex: 1 },

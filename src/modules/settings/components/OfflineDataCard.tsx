@@ -22,6 +22,8 @@ export default function OfflineDataCard({ project, onChangeMapDetail }: OfflineD
   const getErrorMessage = useErrorMessage();
   const { services } = useAccount();
   const isOnline = useAppStore((state) => state.isOnline);
+  // A running sync would download the removed objects again.
+  const isSyncing = useAppStore((state) => state.syncProgress !== null);
   const [isConfirming, setIsConfirming] = useState(false);
   const usage = useAccountQuery(
     ['storageUsage', project.id],
@@ -88,8 +90,8 @@ export default function OfflineDataCard({ project, onChangeMapDetail }: OfflineD
           icon="delete-outline"
           label={t('settings.removeOfflineData')}
           isBusy={removal.isPending}
-          disabled={pendingCount > 0}
-          disabledHint={t('errors.pendingChanges')}
+          disabled={pendingCount > 0 || isSyncing}
+          disabledHint={isSyncing ? t('settings.removalDuringSync') : t('errors.pendingChanges')}
           onPress={() => setIsConfirming(true)}
         />
       </View>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildObjectInput } from '../../../../tests/support/apiBuilders';
 import { createTestApp } from '../../../../tests/support/renderScreen';
@@ -54,4 +54,13 @@ test('names the pending work before signing out', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
   expect(await screen.findByText(/1 change is not synced yet/)).toBeOnTheScreen();
+});
+
+test('refuses to remove offline data during a sync', async () => {
+  const { store } = await renderSettings();
+  await act(async () => store.setState({ syncProgress: { step: 'pull', completedCount: 0, totalCount: null } }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Remove offline data' }));
+
+  expect(await screen.findByText('Wait for the sync to finish.')).toBeOnTheScreen();
 });

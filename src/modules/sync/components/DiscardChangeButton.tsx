@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../../store/hooks';
+import { useAccount, useIsReadOnly } from '../../../store/hooks';
 import type { PendingItem } from '../../../types/domain';
 import { Button, ConfirmDialog } from '../../common/components';
 import { useErrorMessage } from '../../common/hooks/useErrorMessage';
@@ -16,6 +16,7 @@ export default function DiscardChangeButton({ item, title }: DiscardChangeButton
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { pendingChanges } = useAccount().services;
+  const isReadOnly = useIsReadOnly();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleDiscard() {
@@ -30,8 +31,8 @@ export default function DiscardChangeButton({ item, title }: DiscardChangeButton
         isCompact
         icon="undo"
         label={t('sync.discard')}
-        disabled={!item.canDiscard}
-        disabledHint={t('errors.requestOutstanding')}
+        disabled={isReadOnly || !item.canDiscard}
+        disabledHint={isReadOnly ? t('common.readOnly') : t('errors.requestOutstanding')}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

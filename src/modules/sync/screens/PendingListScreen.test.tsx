@@ -3,8 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildObjectInput } from '../../../../tests/support/apiBuilders';
 import { createTestApp } from '../../../../tests/support/renderScreen';
 
-async function openDiscardDialog() {
+async function openDiscardDialog({ isReadOnly = false } = {}) {
   const app = await createTestApp();
+  app.store.setState({ isReadOnly });
   await app.services.objects.save(buildObjectInput());
   await app.renderRoute('PendingList');
   fireEvent.press(await screen.findByRole('button', { name: 'Discard my change' }));
@@ -25,4 +26,10 @@ test('keeps a change when the confirmation is declined', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Keep it' }));
 
   expect(await app.services.pendingChanges.getCounts()).toMatchObject({ creations: 1 });
+});
+
+test('refuses to discard a change while the licence is read-only', async () => {
+  await openDiscardDialog({ isReadOnly: true });
+
+  expect(await screen.findByText('Read-only: your licence has expired.')).toBeOnTheScreen();
 });
