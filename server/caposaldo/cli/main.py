@@ -65,7 +65,13 @@ def describe_database_error(error: DBAPIError | psycopg.Error) -> str:
 
 def _create_app(first_argument: str) -> typer.Typer:
     """Import only the group that is being run, because the GIS libraries of the others are slow to load."""
-    app = typer.Typer(help="Office administration of Caposaldo.", add_completion=False, pretty_exceptions_enable=False)
+    app = typer.Typer(
+        help="Office administration of Caposaldo.",
+        add_completion=False,
+        pretty_exceptions_enable=False,
+        # The rich help page truncates long option names on an 80-column terminal.
+        rich_markup_mode=None,
+    )
     for group in [first_argument] if first_argument in _MODULE_BY_GROUP else _MODULE_BY_GROUP:
         app.add_typer(import_module(f"caposaldo.cli.{_MODULE_BY_GROUP[group]}").app, name=group)
     return app

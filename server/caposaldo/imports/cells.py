@@ -1,5 +1,6 @@
 """Converts cells into attribute values. Limits and required values are the object validation's concern."""
 
+import re
 import unicodedata
 from collections.abc import Callable
 from datetime import date, datetime, time
@@ -14,6 +15,7 @@ from caposaldo.projects.fields import AttributeValue, FieldDefinition
 
 CellParser = Callable[[object], AttributeValue]
 
+ROUNDED_CODE_PATTERN = re.compile(r"\d[.,]\d{1,5}E\+\d\d")
 BOOLEAN_WORDS = dict.fromkeys(("si", "s", "vero", "v", "yes", "y", "true", "t", "1"), True) | dict.fromkeys(
     ("no", "n", "falso", "false", "f", "0"), False
 )
@@ -29,6 +31,13 @@ def parse_text(cell: object) -> str:
     if isinstance(cell, int | float | date | time):
         return str(cell)
     raise ValueError(f"{cell!r} is not a single value")
+
+
+def parse_text_field(cell: object) -> str:
+    text = parse_text(cell)
+    if ROUNDED_CODE_PATTERN.fullmatch(text):
+        raise ValueError(f"{text!r} is a long code that Excel has rounded; import the workbook instead of its CSV copy")
+    return text
 
 
 def parse_boolean(cell: object) -> bool:
@@ -69,7 +78,7 @@ def build_cell_parser(
 ) -> CellParser:
     match field.type:
         case "text":
-            return parse_text
+            return parse_text_field
         case "number" | "integer":
             return partial(parse_number, separator=decimal_separator)
         case "date":

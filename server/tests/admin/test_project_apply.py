@@ -64,7 +64,7 @@ def test_changed_values_are_printed(apply_file, layer):
         {"relationTargets": ["hydrants"]},
     ],
 )
-def test_schema_change_raises_the_version_once(apply_file, layer, properties):
+def test_schema_change_increments_the_version_once(apply_file, layer, properties):
     apply_file(layers=[build_layer_entry(**properties)])
     apply_file(layers=[build_layer_entry(**properties)])
 

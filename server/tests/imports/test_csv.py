@@ -95,6 +95,25 @@ def test_text_in_another_encoding_is_refused(session, hydrants, path):
         import_file(session, hydrants, write_text(path, "code,x,y", "Forlì,11,46", encoding="cp850"))
 
 
+def test_text_in_two_encodings_is_refused(session, hydrants, path):
+    path.write_bytes("code,x,y\ncittà,11,46\n".encode() + "Forlì,11,46\n".encode("cp1252"))
+
+    with pytest.raises(InputError, match="mixes UTF-8 and Windows-1252"):
+        import_file(session, hydrants, path)
+
+
+def test_text_constant_formula_gives_its_text(session, hydrants, path):
+    import_file(session, hydrants, write_text(path, "code;x;y", '="007";11;46'))
+
+    assert list_attributes(session, hydrants) == [{"code": "007"}]
+
+
+def test_code_that_excel_rounded_is_a_row_error(session, hydrants, path):
+    [(_, _, cause)] = find_row_errors(session, hydrants, write_text(path, "code;x;y", "1,23457E+11;11;46"))
+
+    assert "Excel has rounded" in cause
+
+
 def test_unknown_column_is_named_in_a_notice(session, hydrants, path):
     result = import_file(session, hydrants, write_text(path, "code,colour,x,y", "A,red,11,46"))
 

@@ -1,6 +1,7 @@
 from datetime import date
 
 import pytest
+from openpyxl.chart import BarChart
 
 from caposaldo.core.errors import InputError
 from tests.support.exchange import build_workbook, find_row_errors, import_file, list_attributes, save_workbook
@@ -24,13 +25,17 @@ def test_typed_cells_below_a_title_are_read(session, hydrants, path):
     ]
 
 
-def test_zero_padded_format_keeps_its_zeros(session, hydrants, path):
+@pytest.mark.parametrize(
+    ("number_format", "expected"),
+    [("00000", "00123"), ("00000;@", "00123"), ('"IDR-"0000', "IDR-0123"), (r"\A\-0000", "A-0123")],
+)
+def test_zero_padded_number_is_read_as_displayed(session, hydrants, path, number_format, expected):
     workbook = build_workbook(Data=[HEADER, [123, 1, 11, 46]])
-    workbook["Data"]["A2"].number_format = "00000"
+    workbook["Data"]["A2"].number_format = number_format
 
     import_file(session, hydrants, save_workbook(path, workbook))
 
-    assert list_attributes(session, hydrants)[0]["code"] == "00123"
+    assert list_attributes(session, hydrants)[0]["code"] == expected
 
 
 def test_merged_cell_applies_to_each_of_its_rows(session, hydrants, path):
@@ -57,6 +62,13 @@ def test_formula_without_result_is_not_imported_as_empty(session, hydrants, path
 
 def test_notes_sheet_is_skipped(session, hydrants, path):
     workbook = build_workbook(Notes=[["Surveyed in May"]], Data=[HEADER, ["A", 1, 11, 46]])
+
+    assert import_file(session, hydrants, save_workbook(path, workbook)).created_count == 1
+
+
+def test_chart_sheet_is_skipped(session, hydrants, path):
+    workbook = build_workbook(Data=[HEADER, ["A", 1, 11, 46]])
+    workbook.create_chartsheet("Chart", 0).add_chart(BarChart())
 
     assert import_file(session, hydrants, save_workbook(path, workbook)).created_count == 1
 

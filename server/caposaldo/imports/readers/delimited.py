@@ -1,5 +1,6 @@
 import csv
 import io
+import re
 from pathlib import Path
 
 from caposaldo.core.errors import InputError
@@ -11,6 +12,8 @@ from caposaldo.imports.table import SourceTable
 
 DELIMITERS = (",", ";", "\t", "|")
 HEADER_SEARCH_LENGTH = 100_000
+# Programs write ="007" so that Excel keeps the leading zeros.
+TEXT_CONSTANT_PATTERN = re.compile(r'="([^"]*)"')
 # The default of 128 KiB is less than the WKT of a long track.
 csv.field_size_limit(2**31 - 1)
 
@@ -27,6 +30,12 @@ def find_delimiter(text: str, selector: TableSelector) -> str:
     return max(DELIMITERS, key=get_score)
 
 
+def unescape_cell(text: str) -> str:
+    if match := TEXT_CONSTANT_PATTERN.fullmatch(text):
+        return match[1]
+    return unescape_formulas(text) if "'" in text else text
+
+
 def read_csv(path: Path, selector: TableSelector) -> SourceTable:
     text = decode_text(path.read_bytes())
     delimiter = find_delimiter(text, selector)
@@ -40,7 +49,5 @@ def read_csv(path: Path, selector: TableSelector) -> SourceTable:
         ) from None
     table = build_table(rows, selector, delimiter)
     for column in table.columns:
-        column.cells[:] = [
-            unescape_formulas(cell) if isinstance(cell, str) and "'" in cell else cell for cell in column.cells
-        ]
+        column.cells[:] = [unescape_cell(cell) if isinstance(cell, str) else cell for cell in column.cells]
     return table

@@ -1,4 +1,12 @@
+import logging
+import re
+
 from caposaldo.core.errors import InputError
+
+UTF_8_ACCENTED_LETTER_PATTERN = re.compile(rb"\xc3[\xa0-\xbc]")
+
+# The library's warning about undecodable bytes would repeat the error below.
+logging.getLogger("bs4.dammit").setLevel(logging.ERROR)
 
 
 def decode_text(content: bytes) -> str:
@@ -10,4 +18,6 @@ def decode_text(content: bytes) -> str:
     is_supported = str(decoded.original_encoding).startswith(("utf-", "windows-1252"))
     if decoded.contains_replacement_characters or not is_supported:
         raise InputError("The file's text is neither UTF-8 nor Windows-1252. Save it again as UTF-8.")
+    if decoded.original_encoding == "windows-1252" and UTF_8_ACCENTED_LETTER_PATTERN.search(content):
+        raise InputError("The file mixes UTF-8 and Windows-1252 text. Correct its accented letters and save it again.")
     return decoded.unicode_markup or ""

@@ -15,7 +15,8 @@ from caposaldo.imports.readers.grid import build_table, count_known_columns
 from caposaldo.imports.readers.selection import TableSelector
 from caposaldo.imports.table import SourceTable, SpreadsheetError
 
-ZERO_PADDED_FORMAT_PATTERN = re.compile(r"00+")
+# 00000, also after a literal as in "IDR-"0000, and before the sections for other values as in 00000;@.
+ZERO_PADDED_FORMAT_PATTERN = re.compile(r'(?P<prefix>("[^"]*"|\\.)*)(?P<zeros>00+)(;.*)?')
 PERCENT_FORMAT_PATTERN = re.compile(r"[0#]%")
 MERGED_RANGE_PATTERN = re.compile(rb'mergeCell ref="(\w+:\w+)"')
 UNCALCULATED_FORMULA_PATTERN = re.compile(rb'<c r="(\w+)"(?![^>]*t="str")[^>]*><f[^>]*>[^<]*</f>(<v ?/>|<v></v>)?</c>')
@@ -28,8 +29,8 @@ def read_cell(cell: Any) -> object:
     if isinstance(value, str):
         return SpreadsheetError(value) if cell.data_type == "e" else unescape(value)
     if type(value) in (int, float) and (number_format := cell.number_format) != "General":
-        if isinstance(value, int) and ZERO_PADDED_FORMAT_PATTERN.fullmatch(number_format):
-            return str(value).zfill(len(number_format))
+        if isinstance(value, int) and (match := ZERO_PADDED_FORMAT_PATTERN.fullmatch(number_format)):
+            return re.sub(r'["\\]', "", match["prefix"]) + str(value).zfill(len(match["zeros"]))
         if PERCENT_FORMAT_PATTERN.search(number_format):
             return f"{value * 100:g}%"
     return value
