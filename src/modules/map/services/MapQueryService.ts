@@ -1,7 +1,7 @@
 import type { Position } from 'geojson';
 
 import type { Database } from '../../../services/database';
-import { CLUSTER_LEVELS } from '../../../services/database/objectIndex/indexSchema';
+import { ANY_CHOICE, CLUSTER_LEVELS } from '../../../services/database/objectIndex/clusterSchema';
 import type { Layer } from '../../../types/domain';
 import { computeBounds, expandBounds } from '../../../utils/bounds';
 import { computeDestination, computeDistance } from '../../../utils/geodesy';
@@ -72,7 +72,7 @@ export class MapQueryService {
 
     return [
       ...(await readNearObjects(buildPointSource(pointFilter, bounds))),
-      ...(await readNearObjects(buildShapeSource(shapeFilter.layers, bounds))),
+      ...(await readNearObjects(buildShapeSource(shapeFilter, bounds))),
     ];
   }
 
@@ -91,7 +91,8 @@ export class MapQueryService {
       this.database,
       buildSql`
         SELECT layer_id AS layerId, sum(object_count) AS objectCount FROM object_clusters
-        WHERE layer_id IN (SELECT value FROM ${buildLayerIdTable(layers)}) AND level = ${CLUSTER_LEVELS[0]} GROUP BY 1`,
+        WHERE layer_id IN (SELECT value FROM ${buildLayerIdTable(layers)})
+          AND choice = ${ANY_CHOICE} AND level = ${CLUSTER_LEVELS[0]} GROUP BY 1`,
     );
     return Object.fromEntries(rows.map((row) => [row.layerId, row.objectCount]));
   }

@@ -1,12 +1,15 @@
-import { CLUSTER_LEVELS } from '../../../services/database/objectIndex/indexSchema';
+import { CLUSTER_LEVELS } from '../../../services/database/objectIndex/clusterSchema';
 import { getDescendantRanges, MAX_CELL_LEVEL } from '../../../utils/quadtree';
 import type { ObjectFilter } from '../types';
 import {
   buildCellSource,
   buildFilterCondition,
   buildLayerIdTable,
+  buildUnsyncedSource,
   CENTER_LATITUDE,
   CENTER_LONGITUDE,
+  getIndexedChoice,
+  selectsOnlyUnsynced,
 } from './objectSql';
 import { buildSql, type SqlFragment } from './sqlFragment';
 
@@ -34,7 +37,7 @@ export function buildCellCode(level: number): SqlFragment {
  */
 export function buildCellQuery(filter: ObjectFilter, area: CellSet, level: number): SqlFragment {
   const storedLevel = CLUSTER_LEVELS.find((clusterLevel) => clusterLevel >= level);
-  if (storedLevel === undefined || filter.syncState || Object.keys(filter.choices ?? {}).length > 0) {
+  if (storedLevel === undefined || selectsOnlyUnsynced(filter) || Object.keys(filter.choices ?? {}).length > 1) {
     return buildSql`
       SELECT ${buildCellCode(level)} AS code, count(*) AS objectCount,
         avg(${CENTER_LONGITUDE}) AS longitude, avg(${CENTER_LATITUDE}) AS latitude
@@ -42,11 +45,18 @@ export function buildCellQuery(filter: ObjectFilter, area: CellSet, level: numbe
       WHERE ${buildFilterCondition(filter)} GROUP BY 1`;
   }
   const ranges = getDescendantRanges(area.codes, area.level, storedLevel);
-  return buildSql`
-    SELECT cell_code >> ${2 * (storedLevel - level)} AS code, sum(object_count) AS objectCount,
-      sum(longitude_sum) / sum(object_count) AS longitude, sum(latitude_sum) / sum(object_count) AS latitude
+  const totals = buildSql`
+    SELECT cell_code >> ${2 * (storedLevel - level)} AS code, object_count, longitude_sum, latitude_sum
     FROM ${buildLayerIdTable(filter.layers)} AS layer CROSS JOIN json_each(${JSON.stringify(ranges)}) AS cells
-    CROSS JOIN object_clusters
-    ON layer_id = layer.value AND level = ${storedLevel} AND cell_code BETWEEN cells.value ->> 0 AND cells.value ->> 1
-    GROUP BY 1`;
+    CROSS JOIN object_clusters ON layer_id = layer.value AND choice = ${getIndexedChoice(filter)}
+      AND level = ${storedLevel} AND cell_code BETWEEN cells.value ->> 0 AND cells.value ->> 1`;
+  // The totals include the unsynced objects. Subtracting one that is outside `area` leaves a negative count.
+  const unsyncedCorrection = buildSql`
+    SELECT ${buildCellCode(level)}, -1, -${CENTER_LONGITUDE}, -${CENTER_LATITUDE}
+    FROM ${buildUnsyncedSource(filter.layers)} WHERE ${buildFilterCondition({ ...filter, syncState: undefined })}`;
+  return buildSql`
+    SELECT code, sum(object_count) AS objectCount,
+      sum(longitude_sum) / sum(object_count) AS longitude, sum(latitude_sum) / sum(object_count) AS latitude
+    FROM (${filter.syncState === 'synced' ? buildSql`${totals} UNION ALL ${unsyncedCorrection}` : totals})
+    GROUP BY code HAVING objectCount > 0`;
 }

@@ -1,11 +1,11 @@
 import type { Position } from 'geojson';
 
 import type { Database } from '../../../services/database';
-import { CLUSTER_LEVELS } from '../../../services/database/objectIndex/indexSchema';
-import type { Layer } from '../../../types/domain';
+import { CLUSTER_LEVELS } from '../../../services/database/objectIndex/clusterSchema';
 import { getDescendantRanges, MAX_CELL_LEVEL, type CodeRange } from '../../../utils/quadtree';
+import type { ObjectFilter } from '../types';
 import { buildCellQuery, type CellRow, type CellSet } from './cellQueries';
-import { buildSquaredDistance, getLongitudeScale } from './objectSql';
+import { buildSquaredDistance, getLongitudeScale, getIndexedFilter } from './objectSql';
 import { buildSql, selectRows } from './sqlFragment';
 
 /** Sorting this many times the required objects costs less than another query to narrow the area. */
@@ -30,12 +30,13 @@ function getCoveringDistance(cells: CellDistance[], objectCount: number): number
 }
 
 /**
- * Returns a small area that holds the `objectCount` objects nearest to `origin`. It descends the stored cell totals,
- * so its cost depends neither on the project's size nor on how far away the objects are.
+ * Returns a small area that holds the `objectCount` objects nearest to `origin`, among those of the indexed part of
+ * `filter`. It descends the stored cell totals, so its cost depends neither on the project's size nor on how far away
+ * the objects are.
  */
 export async function findNearestArea(
   database: Database,
-  layers: Layer[],
+  filter: ObjectFilter,
   origin: Position,
   objectCount: number,
 ): Promise<NearestArea> {
@@ -47,7 +48,7 @@ export async function findNearestArea(
       buildSql`
         SELECT code, objectCount,
           ${buildSquaredDistance(origin, buildSql`longitude`, buildSql`latitude`)} AS squaredDistance
-        FROM (${buildCellQuery({ layers }, area, level)}) ORDER BY squaredDistance`,
+        FROM (${buildCellQuery(getIndexedFilter(filter), area, level)}) ORDER BY squaredDistance`,
     );
     // No object is further from its cell's mean position than the cell's diagonal.
     const diagonal = Math.SQRT2 * (360 / 2 ** level) * getLongitudeScale(origin);

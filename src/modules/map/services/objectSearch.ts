@@ -6,18 +6,18 @@ import { findNearestArea } from './nearestArea';
 import {
   buildCellSource,
   buildFilterCondition,
-  buildLayerIdTable,
-  buildRowIdSource,
   buildSquaredDistance,
   buildUnsyncedSource,
   selectsOnlyUnsynced,
   SUMMARY_COLUMNS,
   type SummaryRow,
 } from './objectSql';
-import { buildTermCondition, findCandidateIds, parseSearchTerms } from './searchTermMatching';
+import { buildTermCondition, buildTermSource, parseSearchTerms, selectRareTerms } from './searchTermMatching';
 import { buildSql, joinConditions, selectRows, type SqlFragment } from './sqlFragment';
 
-const AREA_GROWTH_FACTOR = 6;
+const AREA_GROWTH_FACTOR = 12;
+/** The first area of a text search holds this many objects per result, since few words match every object. */
+const OBJECTS_PER_TEXT_MATCH = 6;
 
 export interface ObjectSearch {
   /** Each word must start a word of the object's attributes. Empty text matches every object. */
@@ -44,15 +44,14 @@ export async function searchObjectRows(
 
   if (selectsOnlyUnsynced(filter)) return selectNearest(buildUnsyncedSource(filter.layers));
 
-  const candidateIds = await findCandidateIds(database, terms);
-  if (candidateIds) {
-    return selectNearest(
-      buildSql`${buildRowIdSource(candidateIds)} AND o.layer_id IN (SELECT value FROM ${buildLayerIdTable(filter.layers)})`,
-    );
-  }
+  // A frequent word fills the page near the origin, and a rare one is cheap to read whole. The area and the limit for
+  // "rare" grow together, so the cheaper way ends the search.
+  const firstObjectCount = terms.length > 0 ? limit * OBJECTS_PER_TEXT_MATCH : limit;
+  for (let objectCount = firstObjectCount; ; objectCount *= AREA_GROWTH_FACTOR) {
+    const rareTerms = await selectRareTerms(database, terms, objectCount * AREA_GROWTH_FACTOR);
+    if (rareTerms.length > 0) return selectNearest(buildTermSource(rareTerms, filter.layers));
 
-  for (let objectCount = limit; ; objectCount *= AREA_GROWTH_FACTOR) {
-    const { ranges, radius } = await findNearestArea(database, filter.layers, origin, objectCount);
+    const { ranges, radius } = await findNearestArea(database, filter, origin, objectCount);
     const rows = await selectNearest(buildCellSource(filter, ranges));
     const isPageComplete = rows.length === limit && rows.every((row) => row.squaredDistance <= radius ** 2);
     if (isPageComplete || radius === Infinity) return rows;

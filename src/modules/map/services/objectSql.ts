@@ -2,6 +2,8 @@
 // CROSS JOIN fixes SQLite's loop order, so that each range is one index seek.
 import type { Position } from 'geojson';
 
+import { formatChoice } from '../../../services/database/objectIndex/choiceSchema';
+import { ANY_CHOICE } from '../../../services/database/objectIndex/clusterSchema';
 import { MAX_SIZE_LEVEL } from '../../../services/database/objectIndex/indexColumns';
 import type { Attributes, Geometry, Layer, SyncState } from '../../../types/domain';
 import type { Bounds } from '../../../utils/bounds';
@@ -29,6 +31,10 @@ export const SUMMARY_COLUMNS = buildSql`
   o.local_id AS localId, o.layer_id AS layerId, o.sync_state AS syncState, o.geometry, o.attributes`;
 export const CENTER_LONGITUDE = buildSql`(o.min_longitude + o.max_longitude) / 2`;
 export const CENTER_LATITUDE = buildSql`(o.min_latitude + o.max_latitude) / 2`;
+
+/** Ends a source: restricts `entry` to the range in `cells`, and joins its object. */
+const JOIN_ENTRIES_IN_CELLS = buildSql`
+  entry.cell_code BETWEEN cells.value ->> 0 AND cells.value ->> 1 CROSS JOIN objects AS o ON o.row_id = entry.row_id`;
 
 const SYNC_STATE_CONDITIONS = {
   synced: buildSql`o.sync_state = 'synced'`,
@@ -61,6 +67,17 @@ export function splitFilter(filter: ObjectFilter): { pointFilter: ObjectFilter; 
 
 export function selectsOnlyUnsynced({ syncState }: ObjectFilter): boolean {
   return syncState !== undefined && syncState !== 'synced';
+}
+
+/** Returns the part of `filter` that the indexes answer: its layers and its first choice. */
+export function getIndexedFilter({ layers, choices = {} }: ObjectFilter): ObjectFilter {
+  return { layers, choices: Object.fromEntries(Object.entries(choices).slice(0, 1)) };
+}
+
+/** Returns the `choice` of the index entries and totals that cover `filter`. */
+export function getIndexedChoice({ choices = {} }: ObjectFilter): string {
+  const [firstChoice] = Object.entries(choices);
+  return firstChoice ? formatChoice(...firstChoice) : ANY_CHOICE;
 }
 
 export function buildChoiceCondition(fieldKey: string, options: string[]): SqlFragment {
@@ -104,15 +121,24 @@ export function buildRowIdSource(rowIds: number[]): SqlFragment {
   return buildSql`json_each(${JSON.stringify(rowIds)}) AS listed CROSS JOIN objects AS o ON o.row_id = listed.value`;
 }
 
+/** Opens the join of the index entries for `filter`: those of its choice, or else those of `objectIndex`. */
+function buildEntryJoin(filter: ObjectFilter, objectIndex: SqlFragment): SqlFragment {
+  const choice = getIndexedChoice(filter);
+  return choice === ANY_CHOICE
+    ? buildSql`CROSS JOIN objects AS entry INDEXED BY ${objectIndex} ON entry.layer_id = layer.value`
+    : buildSql`CROSS JOIN object_choices AS entry ON entry.layer_id = layer.value AND entry.choice = ${choice}`;
+}
+
 /** Reads the objects whose centre lies in `ranges` of the deepest cells. */
 export function buildCellSource(filter: ObjectFilter, ranges: CodeRange[]): SqlFragment {
-  const indexedTable = selectsOnlyUnsynced(filter)
-    ? buildSql`objects AS o INDEXED BY unsynced_objects_by_cell ON o.sync_state <> 'synced' AND`
-    : buildSql`objects AS o INDEXED BY objects_by_cell ON`;
+  const entryJoin = selectsOnlyUnsynced(filter)
+    ? buildSql`
+        CROSS JOIN objects AS entry INDEXED BY unsynced_objects_by_cell
+        ON entry.layer_id = layer.value AND entry.sync_state <> 'synced'`
+    : buildEntryJoin(filter, buildSql`objects_by_cell`);
   return buildSql`
     ${buildLayerIdTable(filter.layers)} AS layer CROSS JOIN json_each(${JSON.stringify(ranges)}) AS cells
-    CROSS JOIN ${indexedTable}
-      o.layer_id = layer.value AND o.cell_code BETWEEN cells.value ->> 0 AND cells.value ->> 1`;
+    ${entryJoin} AND ${JOIN_ENTRIES_IN_CELLS}`;
 }
 
 /** Reads the objects of `layers` that have an unsent change, wherever they are. */
@@ -133,7 +159,7 @@ export function buildPointSource(filter: ObjectFilter, bounds: Bounds): SqlFragm
  * Reads the lines and polygons that may intersect `bounds`, largest first. A shape is no larger than a cell of its
  * size level, so its centre lies within one such cell of `bounds`.
  */
-export function buildShapeSource(layers: Layer[], bounds: Bounds): SqlFragment {
+export function buildShapeSource(filter: ObjectFilter, bounds: Bounds): SqlFragment {
   const box = projectBounds(bounds);
   const boundsLevel = getFittingLevel(box) + 1;
   const ranges = Array.from({ length: MAX_SIZE_LEVEL + 1 }, (_, sizeLevel) => {
@@ -143,8 +169,7 @@ export function buildShapeSource(layers: Layer[], bounds: Bounds): SqlFragment {
     return getDescendantRanges(listCellCodes(area, level), level, MAX_CELL_LEVEL).map((range) => [...range, sizeLevel]);
   }).flat();
   return buildSql`
-    json_each(${JSON.stringify(ranges)}) AS cells CROSS JOIN ${buildLayerIdTable(layers)} AS layer
-    CROSS JOIN objects AS o INDEXED BY shapes_by_cell
-    ON o.layer_id = layer.value AND o.size_level = cells.value ->> 2
-      AND o.cell_code BETWEEN cells.value ->> 0 AND cells.value ->> 1`;
+    json_each(${JSON.stringify(ranges)}) AS cells CROSS JOIN ${buildLayerIdTable(filter.layers)} AS layer
+    ${buildEntryJoin(filter, buildSql`shapes_by_cell`)} AND entry.size_level = cells.value ->> 2
+    AND ${JOIN_ENTRIES_IN_CELLS}`;
 }

@@ -49,7 +49,7 @@ export async function readSceneShapes(
     : await selectRows<ShapeRow>(
         database,
         buildSql`
-          SELECT o.row_id AS rowId, o.size_level AS sizeLevel FROM ${buildShapeSource(layers, bounds)}
+          SELECT o.row_id AS rowId, o.size_level AS sizeLevel FROM ${buildShapeSource(filter, bounds)}
           WHERE o.sync_state = 'synced' AND ${condition} LIMIT ${maxSyncedCount + 1}`,
       );
   const rowIds = dropSmallestShapes(syncedRows, maxSyncedCount).map((row) => row.rowId);

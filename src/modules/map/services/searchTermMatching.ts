@@ -1,13 +1,8 @@
 import type { Database } from '../../../services/database';
 import type { FieldDef, Layer } from '../../../types/domain';
 import { splitSearchTerms } from '../../../utils/searchTerms';
-import { buildChoiceCondition } from './objectSql';
+import { buildChoiceCondition, buildLayerIdTable } from './objectSql';
 import { buildSql, selectRows, type SqlFragment } from './sqlFragment';
-
-/** With more candidates, a page is found sooner by reading outward from the origin. */
-const MAX_CANDIDATES = 2000;
-/** A term with more matches costs more to intersect than it narrows the search. */
-const MAX_TERM_MATCHES = 20_000;
 
 /** A typed word. Objects store an option's value while users read its label, so it also stands for those options. */
 export interface SearchTerm {
@@ -50,30 +45,24 @@ function buildTermQuery({ prefix, choices }: SearchTerm): SqlFragment {
     ON term >= prefix.value AND term < prefix.value || char(1114111)`;
 }
 
-async function countMatches(database: Database, term: SearchTerm): Promise<number> {
-  const [row] = await selectRows<{ matchCount: number }>(
-    database,
-    buildSql`SELECT count(*) AS matchCount FROM (${buildTermQuery(term)} LIMIT ${MAX_TERM_MATCHES + 1})`,
-  );
-  return row?.matchCount ?? 0;
+/** Returns those of `terms` that have at most `maxMatchCount` entries in the term index. */
+export async function selectRareTerms(
+  database: Database,
+  terms: SearchTerm[],
+  maxMatchCount: number,
+): Promise<SearchTerm[]> {
+  const rareTerms: SearchTerm[] = [];
+  for (const term of terms) {
+    const query = buildSql`${buildTermQuery(term)} LIMIT 1 OFFSET ${maxMatchCount}`;
+    if ((await selectRows(database, query)).length === 0) rareTerms.push(term);
+  }
+  return rareTerms;
 }
 
-/** Returns the row ids of a superset of the objects that match `terms`, or null if the terms are too frequent. */
-export async function findCandidateIds(database: Database, terms: SearchTerm[]): Promise<number[] | null> {
-  const countedTerms = await Promise.all(
-    terms.map(async (term) => ({ term, matchCount: await countMatches(database, term) })),
-  );
-  const rareTerms = countedTerms.filter(({ matchCount }) => matchCount <= MAX_CANDIDATES);
-  const usefulTerms =
-    rareTerms.length > 0 ? rareTerms : countedTerms.filter(({ matchCount }) => matchCount <= MAX_TERM_MATCHES);
-  if (rareTerms.length === 0 && usefulTerms.length < 2) return null;
-
-  const intersection = usefulTerms
-    .map(({ term }) => buildTermQuery(term))
-    .reduce((first, second) => buildSql`${first} INTERSECT ${second}`);
-  const rows = await selectRows<{ rowId: number }>(
-    database,
-    buildSql`SELECT DISTINCT row_id AS rowId FROM (${intersection}) LIMIT ${MAX_CANDIDATES + 1}`,
-  );
-  return rows.length > MAX_CANDIDATES ? null : rows.map((row) => row.rowId);
+/** Reads the objects of `layers` that may match all `terms`, of which there is at least one. */
+export function buildTermSource(terms: SearchTerm[], layers: Layer[]): SqlFragment {
+  const intersection = terms.map(buildTermQuery).reduce((first, second) => buildSql`${first} INTERSECT ${second}`);
+  return buildSql`
+    (SELECT DISTINCT row_id FROM (${intersection})) AS candidate CROSS JOIN objects AS o
+    ON o.row_id = candidate.row_id AND o.layer_id IN (SELECT value FROM ${buildLayerIdTable(layers)})`;
 }

@@ -1,7 +1,5 @@
-import { MAX_CELL_LEVEL } from '../../../utils/quadtree';
-
-/** The quadtree levels that `object_clusters` holds. A level in between is summed from the next deeper one. */
-export const CLUSTER_LEVELS = [10, 12, 14, 16, 18, 20] as const;
+import { ADD_NEW_CHOICES, CHOICE_SCHEMA, REMOVE_OLD_CHOICES } from './choiceSchema';
+import { ANY_CHOICE, buildCenter, buildClusterUpdate, CLUSTER_SCHEMA } from './clusterSchema';
 
 /**
  * Column definitions for `objects`. `cell_code` is the deepest quadtree cell that contains the centre of the bounding
@@ -16,53 +14,28 @@ export const INDEX_COLUMN_DEFINITIONS = `
   size_level INTEGER,
   search_terms TEXT NOT NULL`;
 
-type TriggerRow = 'NEW' | 'OLD';
-
-function buildAncestorCode(row: TriggerRow, level: number): string {
-  return `${row}.cell_code >> ${2 * (MAX_CELL_LEVEL - level)}`;
-}
-
-function buildClusterUpdate(row: TriggerRow, increment: 1 | -1): string {
-  const longitude = `${increment} * (${row}.min_longitude + ${row}.max_longitude) / 2`;
-  const latitude = `${increment} * (${row}.min_latitude + ${row}.max_latitude) / 2`;
-  const values = CLUSTER_LEVELS.map(
-    (level) => `(${row}.layer_id, ${level}, ${buildAncestorCode(row, level)}, ${increment}, ${longitude}, ${latitude})`,
-  );
-  return `
-    INSERT INTO object_clusters VALUES ${values.join(', ')}
-    ON CONFLICT DO UPDATE SET
-      object_count = object_count + excluded.object_count,
-      longitude_sum = longitude_sum + excluded.longitude_sum,
-      latitude_sum = latitude_sum + excluded.latitude_sum;`;
-}
-
 const ADD_NEW_ROW = `
-  ${buildClusterUpdate('NEW', 1)}
+  ${buildClusterUpdate('NEW', { choice: `'${ANY_CHOICE}'`, ...buildCenter('NEW') })}
+  ${ADD_NEW_CHOICES}
   INSERT INTO object_terms SELECT value, NEW.row_id FROM json_each(NEW.search_terms);`;
 
 const REMOVE_OLD_ROW = `
-  ${buildClusterUpdate('OLD', -1)}
+  ${buildClusterUpdate('OLD', { choice: `'${ANY_CHOICE}'`, ...buildCenter('OLD') })}
+  ${REMOVE_OLD_CHOICES}
   DELETE FROM object_terms WHERE term IN (SELECT value FROM json_each(OLD.search_terms)) AND row_id = OLD.row_id;`;
 
 /**
- * The spatial, cluster and search indexes of `objects`. The device's SQLite has no R*Tree, so they are plain tables
- * that triggers keep in step. Objects awaiting deletion are left out. `INSERT OR REPLACE` on `objects` would skip the
- * delete trigger and must not be used.
+ * The spatial, cluster, choice and search indexes of `objects`. The device's SQLite has no R*Tree, so they are plain
+ * tables that triggers keep in step. Objects awaiting deletion are left out. `INSERT OR REPLACE` on `objects` would skip
+ * the delete trigger and must not be used.
  */
 export const INDEX_SCHEMA = `
   CREATE INDEX objects_by_cell ON objects (layer_id, cell_code);
   CREATE INDEX shapes_by_cell ON objects (layer_id, size_level, cell_code) WHERE size_level IS NOT NULL;
   CREATE INDEX unsynced_objects_by_cell ON objects (layer_id, cell_code) WHERE sync_state <> 'synced';
 
-  CREATE TABLE object_clusters (
-    layer_id TEXT NOT NULL,
-    level INTEGER NOT NULL,
-    cell_code INTEGER NOT NULL,
-    object_count INTEGER NOT NULL,
-    longitude_sum REAL NOT NULL,
-    latitude_sum REAL NOT NULL,
-    PRIMARY KEY (layer_id, level, cell_code)
-  ) WITHOUT ROWID;
+  ${CLUSTER_SCHEMA}
+  ${CHOICE_SCHEMA}
 
   CREATE TABLE object_terms (
     term TEXT NOT NULL,
@@ -80,9 +53,4 @@ export const INDEX_SCHEMA = `
   BEGIN ${REMOVE_OLD_ROW} END;
 
   CREATE TRIGGER index_updated_object AFTER UPDATE ON objects WHEN NEW.sync_state <> 'deleted'
-  BEGIN ${ADD_NEW_ROW} END;
-
-  CREATE TRIGGER delete_empty_cluster AFTER UPDATE ON object_clusters WHEN NEW.object_count = 0
-  BEGIN
-    DELETE FROM object_clusters WHERE layer_id = NEW.layer_id AND level = NEW.level AND cell_code = NEW.cell_code;
-  END;`;
+  BEGIN ${ADD_NEW_ROW} END;`;
