@@ -23,7 +23,8 @@ export const previewControl = {
   setCamera([longitude, latitude]: Position, zoom?: number): Promise<void> {
     const map = getTopmostMap();
     return new Promise((resolve) => {
-      map.flyTo([latitude, longitude], zoom, { duration: 0.001 }).once('moveend', () => resolve());
+      // The move can end inside the call, so the listener comes first.
+      map.once('moveend', () => resolve()).flyTo([latitude, longitude], zoom, { duration: 0.001 });
     });
   },
 

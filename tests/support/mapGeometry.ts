@@ -1,9 +1,8 @@
 // Geometries for tests, given as `[east, north]` offsets in metres from the centre of the test project.
-import { computeDestination } from '../../src/utils/geodesy';
-import { TEST_CENTER } from './server/testLayers';
+import { buildPosition } from './drawingBuilders';
 
 export function getPosition([east, north]: number[]) {
-  return computeDestination(computeDestination(TEST_CENTER, 90, east), 0, north) as [number, number];
+  return buildPosition(east, north) as [number, number];
 }
 
 export function buildPoint(offset: number[]) {

@@ -17,7 +17,7 @@ test('gives the ground resolution of Web Mercator', () => {
 test('recovers the zoom from the region of a viewport', () => {
   const region = convertViewportToRegion(createViewport(CENTER, 16.4, SIZE));
 
-  expect(convertRegionToViewport(region, SIZE, 20).zoom).toBeCloseTo(16.4, 3);
+  expect(convertRegionToViewport(region, SIZE, 20).zoom).toBe(16.4);
 });
 
 test('fits bounds above a panel', () => {

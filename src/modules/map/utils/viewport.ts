@@ -11,6 +11,7 @@ export const STREET_ZOOM = 18;
 const MAX_CAMERA_ZOOM = 20;
 /** Further enlargement leaves only a few pixels of each tile. */
 const MAX_OVERZOOM_LEVELS = 5;
+const ZOOM_STEPS_PER_LEVEL = 500;
 const MIN_BOUNDS_DEGREES = 0.0002;
 const STREET_DEGREES = 0.0015;
 const EQUATOR_METERS = 40_075_017;
@@ -84,7 +85,9 @@ export function convertRegionToViewport(region: Region, size: MapSize, maxZoom: 
     longitude + longitudeDelta / 2,
     latitude + latitudeDelta / 2,
   ];
-  return createViewport([longitude, latitude], Math.min(maxZoom, getFittingZoom(bounds, size)), size);
+  // Unrounded, a whole zoom comes out a little above or below itself, and the clusters would change with each pan.
+  const zoom = Math.round(getFittingZoom(bounds, size) * ZOOM_STEPS_PER_LEVEL) / ZOOM_STEPS_PER_LEVEL;
+  return createViewport([longitude, latitude], Math.min(maxZoom, zoom), size);
 }
 
 export function convertViewportToRegion({ center, bounds: [west, south, east, north] }: Viewport): Region {
