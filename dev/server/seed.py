@@ -6,14 +6,6 @@ from pathlib import Path
 from random import Random
 from uuid import uuid4
 
-from dev.server.assets.addresses import generate_addresses
-from dev.server.assets.inventory import Asset
-from dev.server.assets.parks import generate_parks
-from dev.server.assets.street_lighting import generate_street_lighting
-from dev.server.assets.water_network import generate_water_network
-from dev.server.basemap_cache import get_basemap_path
-from dev.server.town.coordinates import convert_to_wgs84
-from dev.server.town.layout import TOWN_NAME, TownLayout, generate_layout
 from shapely import Point
 from sqlmodel import Session, select
 
@@ -30,6 +22,14 @@ from caposaldo.objects.writing import Author, ObjectWrite, write_objects
 from caposaldo.relations.service import create_relation
 from caposaldo.search.service import AddressRecord, replace_addresses
 from caposaldo.tables import FeatureObject, Organization, Project
+from dev.server.assets.addresses import generate_addresses
+from dev.server.assets.inventory import Asset
+from dev.server.assets.parks import generate_parks
+from dev.server.assets.street_lighting import generate_street_lighting
+from dev.server.assets.water_network import generate_water_network
+from dev.server.basemap_cache import get_basemap_path
+from dev.server.town.coordinates import convert_to_wgs84
+from dev.server.town.layout import TOWN_NAME, TownLayout, generate_layout
 
 _DIRECTORY = Path(__file__).parent
 _ORGANIZATION_ID = "valserena"
