@@ -30,7 +30,7 @@ export default function StatTiles({ tiles, onPress }: StatTilesProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.sm },
-  tile: { flex: 1, alignItems: 'center' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  tile: { flexGrow: 1, alignItems: 'center' },
   centered: { textAlign: 'center' },
 });
