@@ -11,7 +11,7 @@ class Marker(Enum):
     ABSENT = "absent"
 
 
-# A property that a GeoJSON feature omits. Unlike an empty cell, it does not clear a stored value.
+# A value that a GeoJSON feature or a short CSV row omits. Unlike an empty cell, it does not clear a stored value.
 ABSENT = Marker.ABSENT
 
 

@@ -123,3 +123,15 @@ def test_other_values_at_a_stored_position_are_added_without_a_key_field(session
     result = import_file(session, hydrants, write_text(tmp_path / "second.csv", "code,x,y", "B,11,46"))
 
     assert result.created_count == 1
+
+
+def test_row_that_ends_early_keeps_the_stored_values(session, hydrants, import_lines):
+    import_lines("code,x,y,pressure", "A,11.05,46.05")
+
+    assert list_attributes(session, hydrants) == [STORED]
+
+
+def test_row_that_ends_before_its_position_keeps_the_stored_one(import_lines):
+    result = import_lines("code,pressure,x,y", "A,4")
+
+    assert result.updated_count == 0

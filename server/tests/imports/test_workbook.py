@@ -86,3 +86,11 @@ def test_source_layer_selects_the_sheet(session, hydrants, path):
     import_file(session, hydrants, save_workbook(path, workbook), source_layer="south")
 
     assert [row["code"] for row in list_attributes(session, hydrants)] == ["S"]
+
+
+def test_chart_sheet_without_a_chart_gives_an_input_error(session, hydrants, path):
+    workbook = build_workbook(Data=[HEADER, ["A", 4, 11, 46]])
+    workbook.create_chartsheet()
+
+    with pytest.raises(InputError, match="not a readable XLSX"):
+        import_file(session, hydrants, save_workbook(path, workbook))

@@ -6,7 +6,7 @@ from itertools import islice, zip_longest
 from caposaldo.core.errors import InputError
 from caposaldo.imports.errors import RowError
 from caposaldo.imports.readers.selection import TableSelector
-from caposaldo.imports.table import SourceColumn, SourceTable
+from caposaldo.imports.table import ABSENT, SourceColumn, SourceTable
 
 HEADER_SEARCH_ROW_COUNT = 50
 
@@ -22,7 +22,7 @@ def count_known_columns(rows: Iterable[Row], selector: TableSelector) -> list[in
 
 
 def has_content(row: Row) -> bool:
-    return any(cell is not None and str(cell).strip() for cell in row)
+    return any(cell not in (None, ABSENT) and str(cell).strip() for cell in row)
 
 
 def build_table(rows: Sequence[Row], selector: TableSelector, delimiter: str | None = None) -> SourceTable:
@@ -41,7 +41,10 @@ def build_table(rows: Sequence[Row], selector: TableSelector, delimiter: str | N
     ]
     table = SourceTable(columns=[], row_numbers=[index + 1 for index in row_indexes], delimiter=delimiter)
 
-    for index, (name, *cells) in enumerate(zip_longest(header, *(rows[index] for index in row_indexes))):
+    # A sheet never stores a row's trailing empty cells, whereas a CSV row that ends early may have been cut off.
+    missing_cell = ABSENT if delimiter else None
+    columns = zip_longest(header, *(rows[index] for index in row_indexes), fillvalue=missing_cell)
+    for index, (name, *cells) in enumerate(columns):
         if has_content([name]):
             table.columns.append(SourceColumn(str(name).strip(), cells))
         elif has_content(cells):

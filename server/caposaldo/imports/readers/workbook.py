@@ -80,7 +80,8 @@ def read_workbook(path: Path, selector: TableSelector) -> SourceTable:
         with reader.archive, warnings.catch_warnings(action="ignore", category=UserWarning):
             reader.read()
             return read_sheet(reader, selector)
-    except (BadZipFile, KeyError, OSError, ParseError, ValueError) as error:
+    # openpyxl raises AttributeError for a chart sheet that holds no chart.
+    except (AttributeError, BadZipFile, KeyError, OSError, ParseError, ValueError) as error:
         raise InputError(
             f"{path.name} is not a readable XLSX workbook ({error}). Save it again as .xlsx, without a password."
         ) from None
