@@ -6,10 +6,12 @@ import { INITIAL_SCHEMA } from './migrations/001_initial';
 const MIGRATIONS = [INITIAL_SCHEMA];
 
 // Unsynced work has no other copy, so every commit is flushed to disk. Without auto_vacuum, which must be set before
-// the first write, removing a project would not shrink the file.
+// the first write, removing a project would not shrink the file. With the default cache of 2 MB, storing one page of a
+// large download writes the same index pages several times.
 const PRAGMAS = `
   PRAGMA auto_vacuum = FULL;
   PRAGMA busy_timeout = 5000;
+  PRAGMA cache_size = -16000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;`;

@@ -1,4 +1,5 @@
 import { AppError } from '../../../services/AppError';
+import { unindexProject } from '../../../services/database/objectIndex/unindexProject';
 import type { ServiceContext } from '../../../services/ServiceContext';
 import { deleteAttachments } from '../../attachments/services/attachmentRows';
 import { readPendingCounts } from './pendingCounts';
@@ -33,6 +34,7 @@ export class ProjectDataService {
       if (total > 0) throw new AppError('pendingChanges', `projectId ${projectId} has ${total} pending changes`);
 
       await deleteAttachments(transaction, fileStorage, 'project_id = ?', [projectId]);
+      await unindexProject(transaction, projectId);
       for (const table of ['objects', 'relations', 'layers', 'unconfirmed_ids']) {
         await transaction.run(`DELETE FROM ${table} WHERE project_id = ?`, [projectId]);
       }

@@ -1,4 +1,4 @@
-import { buildCenter, buildClusterUpdate, type TriggerRow } from './clusterSchema';
+import { buildCenter, buildClusterUpdate, IS_OLD_LAYER_INDEXED, type TriggerRow } from './clusterSchema';
 
 /** Returns the `choice` under which the objects that have `option` in the field `fieldKey` are indexed. */
 export function formatChoice(fieldKey: string, option: string): string {
@@ -74,4 +74,5 @@ export const CHOICE_SCHEMA = `
   BEGIN ${buildChoiceInsert('o', 'NEW', 'objects AS o', "o.sync_state <> 'deleted'")} END;
 
   CREATE TRIGGER count_inserted_choice AFTER INSERT ON object_choices BEGIN ${buildChoiceClusterUpdate('NEW')} END;
-  CREATE TRIGGER uncount_deleted_choice AFTER DELETE ON object_choices BEGIN ${buildChoiceClusterUpdate('OLD')} END;`;
+  CREATE TRIGGER uncount_deleted_choice AFTER DELETE ON object_choices WHEN ${IS_OLD_LAYER_INDEXED}
+  BEGIN ${buildChoiceClusterUpdate('OLD')} END;`;

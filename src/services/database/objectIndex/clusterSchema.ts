@@ -6,6 +6,9 @@ export const CLUSTER_LEVELS = [10, 12, 14, 16, 18, 20] as const;
 /** The `choice` of the totals that count every object. */
 export const ANY_CHOICE = '';
 
+/** False in a delete trigger only after `unindexProject`, since every indexed object is counted in some total. */
+export const IS_OLD_LAYER_INDEXED = 'EXISTS (SELECT 1 FROM object_clusters WHERE layer_id = OLD.layer_id)';
+
 export type TriggerRow = 'NEW' | 'OLD';
 
 /** SQL expressions for the object that a trigger counts. */

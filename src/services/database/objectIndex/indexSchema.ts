@@ -1,5 +1,5 @@
 import { ADD_NEW_CHOICES, CHOICE_SCHEMA, REMOVE_OLD_CHOICES } from './choiceSchema';
-import { ANY_CHOICE, buildCenter, buildClusterUpdate, CLUSTER_SCHEMA } from './clusterSchema';
+import { ANY_CHOICE, buildCenter, buildClusterUpdate, CLUSTER_SCHEMA, IS_OLD_LAYER_INDEXED } from './clusterSchema';
 
 /**
  * Column definitions for `objects`. `cell_code` is the deepest quadtree cell that contains the centre of the bounding
@@ -46,7 +46,8 @@ export const INDEX_SCHEMA = `
   CREATE TRIGGER index_inserted_object AFTER INSERT ON objects WHEN NEW.sync_state <> 'deleted'
   BEGIN ${ADD_NEW_ROW} END;
 
-  CREATE TRIGGER unindex_deleted_object AFTER DELETE ON objects WHEN OLD.sync_state <> 'deleted'
+  CREATE TRIGGER unindex_deleted_object AFTER DELETE ON objects
+  WHEN OLD.sync_state <> 'deleted' AND ${IS_OLD_LAYER_INDEXED}
   BEGIN ${REMOVE_OLD_ROW} END;
 
   CREATE TRIGGER unindex_updated_object BEFORE UPDATE ON objects WHEN OLD.sync_state <> 'deleted'
