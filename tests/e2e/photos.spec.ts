@@ -103,3 +103,16 @@ test.describe('the photo viewer', () => {
     await expect(phone.getText('2 of 2')).toBeVisible();
   });
 });
+
+test('values and photos are back after a 401 signs the user out', async ({ phone, project, page }) => {
+  await takePhoto(phone);
+  const unauthenticated = { status: 401, json: { code: 'unauthenticated', reason: 'token has expired', params: {} } };
+  await page.route('**/auth/refresh', (route) => route.fulfill(unauthenticated), { times: 1 });
+  await phone.goOffline();
+  await phone.goOnline();
+
+  await phone.signIn(project.operator.email);
+
+  await expect(getTextField(phone, 'Code')).toHaveValue('H-1');
+  await expect(page.getByTestId('photo-thumbnail')).toBeVisible();
+});

@@ -40,7 +40,7 @@ test('a demo hydrant, synced and then modified', async ({ phone, page, capture }
 
   await phone.tapButton(phone.t('photos.photoLabel', { number: 1 }));
   await capture('photo-viewer');
-  await page.mouse.dblclick(180, 320, { delay: 40 });
+  await page.mouse.dblclick(page.viewportSize().width / 2, page.viewportSize().height / 2, { delay: 40 });
   await capture('photo-viewer-zoomed');
 });
 

@@ -36,7 +36,7 @@ export default {
   },
   recovered: {
     title: 'Your work is back',
-    message: 'The app closed while you were adding a photo. Check the details, then save.',
+    message: 'You were interrupted before saving. Check the details, then save.',
   },
   discard: {
     title: 'Discard changes?',

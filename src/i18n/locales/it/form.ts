@@ -36,7 +36,7 @@ export default {
   },
   recovered: {
     title: 'Scheda recuperata',
-    message: 'L’app si è chiusa mentre aggiungevi una foto. Controlla i dati e salva.',
+    message: 'La compilazione si era interrotta prima del salvataggio. Controlla i dati e salva.',
   },
   discard: {
     title: 'Scartare le modifiche?',

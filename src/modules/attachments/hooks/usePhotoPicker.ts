@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { MAX_PHOTOS_PER_OBJECT } from '../../../config/limits';
 import { AppError } from '../../../services/AppError';
-import { useAccount, usePlatform } from '../../../store/hooks';
+import { useAccount, useAppStoreApi, usePlatform } from '../../../store/hooks';
 
 export type PhotoOrigin = 'camera' | 'gallery';
 export type PhotoProblem = 'cameraDenied' | 'galleryDenied' | 'tooLarge' | 'addFailed';
@@ -29,6 +29,7 @@ export interface PhotoPicker {
 export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
   const { projectId, objectId, attachmentIds, isRecovered, getRecoveryRecord, onAdd } = options;
   const { services } = useAccount();
+  const store = useAppStoreApi();
   const { photoSource } = usePlatform();
   const [activeOrigin, setActiveOrigin] = useState<PhotoOrigin | null>(isRecovered ? 'camera' : null);
   const [problem, setProblem] = useState<PhotoProblem | null>(null);
@@ -64,7 +65,7 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
     }
     isPickerOpen.current = false;
     setActiveOrigin(null);
-    await services.recovery.delete('form');
+    if (store.getState().session.status === 'signedIn') await services.recovery.delete('form');
   };
 
   const handlePendingPhotos = useEffectEvent(importPhotos);
@@ -81,15 +82,15 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
   useEffect(() => {
     const ids = listedIds.current;
     return () => {
-      // Android unmounts the app when it destroys the activity behind a picker. The record has to outlive that.
-      if (isPickerOpen.current) return;
+      // The record and its photos have to outlive an unmount that the user did not choose:
+      // Android destroying the activity behind a picker, or the end of the session.
+      if (isPickerOpen.current || store.getState().session.status !== 'signedIn') return;
       services.recovery
         .delete('form')
         .then(() => services.attachments.removeUnsaved([...ids]))
-        // A sign-out closes the database first. The clean-up at the next launch removes the same files.
-        .catch(() => undefined);
+        .catch(console.warn);
     };
-  }, [services]);
+  }, [services, store]);
 
   return { activeOrigin, problem, addPhotos };
 }

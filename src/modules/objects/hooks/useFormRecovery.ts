@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useAccount } from '../../../store/hooks';
 import type { ObjectFormSnapshot } from '../types/objectForm';
 
-/** Reopens the form that was waiting for the camera or the gallery when the system ended the app. */
+/** Reopens a form that was interrupted: the system ended the app behind a photo picker, or the session ended. */
 export function useFormRecovery(): void {
   const navigation = useNavigation();
   const { services } = useAccount();

@@ -21,7 +21,10 @@ export async function openFormSession(
 
   if (source.mode === 'recover') {
     const layer = await services.layers.get(source.snapshot.layerId);
-    return layer && { layer, storedObject, initialSnapshot: source.snapshot, isRecovered: true };
+    if (layer) return { layer, storedObject, initialSnapshot: source.snapshot, isRecovered: true };
+    // A record without its layer can never be saved, and would reopen at every launch.
+    await services.recovery.delete('form');
+    return null;
   }
 
   const origin = source.mode === 'create' ? source : storedObject;

@@ -3,7 +3,7 @@ import type { Attributes, AttributeValue, FieldDef } from '../../../types/domain
 
 const DATE_PATTERN = /^(?!0000)\d{4}-\d{2}-\d{2}$/;
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
 
 export type AttributeErrorCode =
   | 'required'

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildServerObject } from '../../../../tests/support/apiBuilders';
 import {
@@ -135,4 +135,16 @@ test('adds the photo that the system kept for a recovered form', async () => {
   await app.renderRoute('Tabs');
 
   expect(await screen.findByText('1 / 10')).toBeOnTheScreen();
+});
+
+test('reopens the form with its photo after the session ended under it', async () => {
+  const app = await openFilledForm();
+  await takePhoto(app);
+  act(() => app.store.setState({ session: { status: 'expired' } }));
+  screen.unmount();
+
+  app.store.setState({ session: { status: 'signedIn' } });
+  await app.renderRoute('Tabs');
+
+  expect(await screen.findByTestId('photo-thumbnail')).toBeOnTheScreen();
 });

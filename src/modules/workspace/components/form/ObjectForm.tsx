@@ -13,6 +13,7 @@ import AttributeFields from '../../../objects/components/AttributeFields';
 import GeometryCard from '../../../objects/components/GeometryCard';
 import { useDiscardGuard } from '../../../objects/hooks/useDiscardGuard';
 import { useFieldScroller } from '../../../objects/hooks/useFieldScroller';
+import { useSessionEndRecovery } from '../../../objects/hooks/useSessionEndRecovery';
 import type { ObjectFormResults, ObjectFormSession, ObjectFormSnapshot } from '../../../objects/types/objectForm';
 import { getInputKey } from '../../../objects/utils/fieldInputs';
 import { getObjectTitle } from '../../../objects/utils/getObjectTitle';
@@ -38,16 +39,20 @@ export default function ObjectForm({ session, results: { editedGeometry, pickedO
   const scroller = useFieldScroller(scrollViewRef, contentRef);
   const form = useForm({ defaultValues: initialSnapshot.values });
   const { field: photos } = useController({ control: form.control, name: 'attachmentIds' });
-  const guard = useDiscardGuard(form.formState.isDirty || editedGeometry !== undefined || isRecovered);
+  const hasChanges = form.formState.isDirty || editedGeometry !== undefined || isRecovered;
+  const guard = useDiscardGuard(hasChanges);
   const placement = editedGeometry ?? initialSnapshot.placement;
   const title = storedObject ? getObjectTitle(layer, storedObject.attributes, format, t) : t('form.newTitle');
+
+  const getSnapshot = (): ObjectFormSnapshot => ({ ...initialSnapshot, placement, values: form.getValues() });
+  useSessionEndRecovery(hasChanges || !storedObject, getSnapshot);
 
   const photoPicker = usePhotoPicker({
     projectId: layer.projectId,
     objectId,
     attachmentIds: photos.value,
     isRecovered,
-    getRecoveryRecord: (): ObjectFormSnapshot => ({ ...initialSnapshot, placement, values: form.getValues() }),
+    getRecoveryRecord: getSnapshot,
     onAdd: (attachmentId) => photos.onChange([...form.getValues('attachmentIds'), attachmentId]),
   });
 
