@@ -112,3 +112,21 @@ test('a recovered track opens below a form that is already in front', async () =
 
   expect(app.navigation.getRootState().routes.map((route) => route.name)).toEqual(['Tabs', 'Workspace', 'ObjectForm']);
 });
+
+test('a drawing that outlived the navigator reopens in its own project', async () => {
+  const app = await createTestApp();
+  app.store.getState().startDrawing(await app.services.layers.get(`${PROJECT_ID}.pipes`));
+
+  await app.renderRoute('Tabs');
+
+  expect(app.navigation.getCurrentRoute()).toMatchObject({ name: 'Workspace', params: { projectId: PROJECT_ID } });
+});
+
+test('a measurement that outlived the navigator ends', async () => {
+  const app = await createTestApp();
+  app.store.getState().startMeasuring();
+
+  await app.renderRoute('Tabs');
+
+  expect(app.store.getState().drawingSession).toBeNull();
+});

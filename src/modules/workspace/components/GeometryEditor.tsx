@@ -10,6 +10,7 @@ import { useDrawingController } from '../../drawing/hooks/useDrawingController';
 import { createEditingSession } from '../../drawing/rules/sessionFactories';
 import MapControls from '../../map/components/MapControls';
 import ProjectMap from '../../map/components/ProjectMap';
+import StatusBarScrim from '../../map/components/StatusBarScrim';
 import { useVisibleLayers } from '../../map/hooks/useVisibleLayers';
 import type { MapCamera, Viewport } from '../../map/types';
 import type { PlacedGeometry } from '../../objects/types/objectForm';
@@ -72,6 +73,7 @@ export default function GeometryEditor({
       >
         <DrawingOverlay controller={controller} />
       </ProjectMap>
+      <StatusBarScrim />
       <DrawingControls controller={controller}>
         <MapControls projectId={project.id} filter={filter} viewport={viewport} onLocate={centerMap} />
       </DrawingControls>
