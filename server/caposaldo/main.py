@@ -13,7 +13,7 @@ from caposaldo.attachments.router import router as attachments_router
 from caposaldo.auth.google import TokenVerifier
 from caposaldo.auth.router import router as auth_router
 from caposaldo.basemaps.router import router as basemaps_router
-from caposaldo.core.database import create_database_engine
+from caposaldo.core.database import create_api_engine
 from caposaldo.core.error_responses import add_error_handlers, describe_errors
 from caposaldo.core.health import router as health_router
 from caposaldo.core.middleware import BodyLimitMiddleware, PrivateResponseMiddleware, RequestLogMiddleware
@@ -46,7 +46,7 @@ def create_app(settings: ApiSettings, token_verifier: TokenVerifier) -> FastAPI:
     app.state.settings = settings
     app.state.token_verifier = token_verifier
     app.state.storage = MediaStorage(settings.media_url)
-    app.state.engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    app.state.engine = create_api_engine(settings.database_url, settings.database_pool_size)
     app.state.connection_semaphore = Semaphore(settings.database_pool_size)
     return app
 

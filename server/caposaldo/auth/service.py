@@ -1,4 +1,3 @@
-from sqlalchemy import bindparam
 from sqlmodel import Session, select
 
 from caposaldo.auth.google import GoogleIdentity
@@ -6,9 +5,9 @@ from caposaldo.auth.models import User
 from caposaldo.auth.tokens import SessionClaims
 from caposaldo.core.database import get_current_time
 from caposaldo.core.errors import CodedError
+from caposaldo.core.rows import fetch_shared_row
 
-# This runs on every request, so it is built once.
-_USER_BY_ID = select(User).where(User.id == bindparam("user_id"))
+_USER_BY_ID = "SELECT to_json(app_user)::text FROM app_user WHERE id = %(user_id)s"
 
 
 def authenticate_identity(session: Session, identity: GoogleIdentity) -> User:
@@ -28,7 +27,7 @@ def authenticate_identity(session: Session, identity: GoogleIdentity) -> User:
 
 
 def get_licensed_user(session: Session, claims: SessionClaims) -> User:
-    user = session.scalar(_USER_BY_ID, {"user_id": claims.user_id})
+    user = fetch_shared_row(session, User, _USER_BY_ID, {"user_id": claims.user_id})
     if user is None:
         raise CodedError("licence", cause="the account is unknown", email=None, userId=str(claims.user_id))
     _require_licence(user)

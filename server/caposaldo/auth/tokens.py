@@ -1,7 +1,8 @@
 """Session tokens. A token only names the user; access is checked in the database on every request."""
 
+from contextlib import suppress
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -14,11 +15,13 @@ from caposaldo.core.errors import CodedError
 
 ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=30)
+VERIFIED_TOKEN_CACHE_SIZE = 1024
 
 
 class SessionClaims(NamedTuple):
     user_id: UUID
     google_subject: str | None
+    expiry_timestamp: float
 
 
 def create_session_token(user: User, secret: SecretStr) -> str:
@@ -27,11 +30,18 @@ def create_session_token(user: User, secret: SecretStr) -> str:
 
 
 def decode_session_token(token: str, secret: SecretStr) -> SessionClaims:
-    try:
-        claims = jwt.decode(token, _load_key(secret), [ALGORITHM], options={"require": ["sub", "exp"]})
-    except jwt.InvalidTokenError:
-        raise CodedError("unauthenticated", cause="the session token is invalid or expired") from None
-    return SessionClaims(UUID(claims["sub"]), claims.get("google_sub"))
+    with suppress(jwt.InvalidTokenError):
+        claims = _verify_token(token, secret)
+        if get_current_time().timestamp() < claims.expiry_timestamp:
+            return claims
+    raise CodedError("unauthenticated", cause="the session token is invalid or expired")
+
+
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(token: str, secret: SecretStr) -> SessionClaims:
+    """A sync sends one token hundreds of times. A cached result can have expired since it was verified."""
+    claims = jwt.decode(token, _load_key(secret), [ALGORITHM], options={"require": ["sub", "exp"]})
+    return SessionClaims(UUID(claims["sub"]), claims.get("google_sub"), claims["exp"])
 
 
 @cache

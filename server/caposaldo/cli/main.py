@@ -28,7 +28,10 @@ _MODULE_BY_GROUP = {
 def main() -> None:
     # Loading libraries and importing rows allocate many long-lived objects, which the default threshold rescans often.
     gc.set_threshold(200_000)
-    sys.exit(run_command(sys.argv[1:]))
+    exit_status = run_command(sys.argv[1:])
+    # This spares the interpreter a last scan of the same objects as it exits.
+    gc.freeze()
+    sys.exit(exit_status)
 
 
 def run_command(arguments: Sequence[str]) -> int:

@@ -21,7 +21,8 @@ CSVT_TYPES = {
 
 
 def escape_formulas(column: pa.Array) -> pa.Array:
-    if column.type != pa.string():
+    # Testing a column for the pattern is several times faster than replacing it, and few columns have it.
+    if column.type != pa.string() or not pyarrow.compute.match_substring_regex(column, FORMULA_PATTERN).true_count:
         return column
     return pyarrow.compute.replace_substring_regex(column, FORMULA_PATTERN, ESCAPED_FORMULA)
 

@@ -5,6 +5,7 @@ from pathlib import Path
 
 import pyarrow as pa
 import pyogrio
+from pyogrio.errors import DataLayerError, DataSourceError
 
 from caposaldo.exports.columns import build_unique_name
 from caposaldo.exports.tables import ExportTable
@@ -30,7 +31,10 @@ def write_layer(path: Path, table: ExportTable, projection: Projection, driver: 
             read_errors.append(error)
 
     batches = pa.RecordBatchReader.from_batches(table.schema, read_batches())
-    pyogrio.write_arrow(batches, path, layer=table.name, driver=driver, **geometry_arguments, **options)
+    try:
+        pyogrio.write_arrow(batches, path, layer=table.name, driver=driver, **geometry_arguments, **options)
+    except (DataLayerError, DataSourceError) as error:
+        raise OSError(str(error)) from error
     if read_errors:
         raise read_errors[0]
 

@@ -4,29 +4,30 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field, replace
 from pathlib import Path
+from pkgutil import resolve_name
 from tempfile import TemporaryDirectory
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pyarrow as pa
-from pyogrio.errors import DataLayerError, DataSourceError
 from sqlmodel import Session
 
 from caposaldo.core.errors import InputError
 from caposaldo.core.settings import StorageSettings, load_settings
-from caposaldo.core.storage import MediaStorage
 from caposaldo.exports.columns import build_unique_name
-from caposaldo.exports.csv_writer import write_csv
-from caposaldo.exports.gdal_writer import write_geojson, write_geopackage
-from caposaldo.exports.photos import archive_photos
 from caposaldo.exports.relations import read_relation_table
 from caposaldo.exports.tables import ExportTable, read_layer_table
-from caposaldo.exports.workbook_writer import write_workbook
 from caposaldo.objects.projection import Projection
 from caposaldo.projects.models import Layer
 
-MULTI_TABLE_WRITERS = {".gpkg": write_geopackage, ".xlsx": write_workbook}
-SINGLE_TABLE_WRITERS = {".geojson": write_geojson, ".csv": write_csv}
-SUFFIXES = (*MULTI_TABLE_WRITERS, *SINGLE_TABLE_WRITERS, ".zip")
+# Writers load on demand, because GDAL and openpyxl each take as long to load as 10,000 objects take to export.
+WRITER_NAMES = {
+    ".gpkg": "gdal_writer:write_geopackage",
+    ".xlsx": "workbook_writer:write_workbook",
+    ".geojson": "gdal_writer:write_geojson",
+    ".csv": "csv_writer:write_csv",
+}
+SINGLE_TABLE_SUFFIXES = (".geojson", ".csv")
+SUFFIXES = (*WRITER_NAMES, ".zip")
 
 
 @dataclass
@@ -34,6 +35,11 @@ class ExportResult:
     paths: list[Path] = field(default_factory=list)
     row_counts: dict[str, int] = field(default_factory=dict)
     missing_photo_count: int = 0
+
+
+def load_writer(suffix: str) -> Callable[..., None]:
+    writer: Callable[..., None] = resolve_name(f"caposaldo.exports.{WRITER_NAMES[suffix]}")
+    return writer
 
 
 def begin_snapshot(session: Session) -> None:
@@ -50,8 +56,8 @@ def stage_output(output_path: Path, result: ExportResult) -> Iterator[Path]:
             result.paths = [
                 path.replace(output_path.with_name(path.name)) for path in sorted(Path(directory).iterdir())
             ]
-    except (OSError, DataLayerError, DataSourceError) as error:
-        raise InputError(f"Cannot write {output_path}: {getattr(error, 'strerror', None) or error}.") from None
+    except OSError as error:
+        raise InputError(f"Cannot write {output_path}: {error.strerror or error}.") from None
 
 
 def track_progress(tables: list[ExportTable], report_progress: Callable[[int, int], None]) -> list[ExportTable]:
@@ -73,7 +79,7 @@ def validate_request(layers: list[Layer], output_path: Path, projection: Project
         raise InputError(f"Cannot export to {output_path.name}. End its name with one of: {', '.join(SUFFIXES)}.")
     if not layers:
         raise InputError("The project has no layers to export.")
-    if suffix in SINGLE_TABLE_WRITERS and len(layers) > 1:
+    if suffix in SINGLE_TABLE_SUFFIXES and len(layers) > 1:
         layer_keys = ", ".join(layer.key for layer in layers)
         raise InputError(f"A {suffix} file holds one layer. Pass --layer with one of: {layer_keys}.")
     if suffix == ".geojson" and not projection.is_wgs84 and projection.crs.to_epsg() is None:
@@ -84,12 +90,15 @@ def write_archive(
     session: Session, path: Path, layers: list[Layer], tables: list[ExportTable], projection: Projection
 ) -> tuple[ExportTable, int]:
     """Write a ZIP of the photos and a GeoPackage. Return the table of photos, and how many have no file."""
+    from caposaldo.core.storage import MediaStorage
+    from caposaldo.exports.photos import archive_photos
+
     storage = MediaStorage(load_settings(StorageSettings).media_url)
     table_name = build_unique_name("photos", [layer.key for layer in layers])
     geopackage_path = path.with_suffix(".gpkg")
     with ZipFile(path, "w") as archive:
         photo_table, missing_count = archive_photos(session, storage, layers, archive, table_name)
-        write_geopackage(geopackage_path, [*tables, photo_table], projection)
+        load_writer(".gpkg")(geopackage_path, [*tables, photo_table], projection)
         archive.write(geopackage_path, geopackage_path.name, ZIP_DEFLATED, compresslevel=1)
     geopackage_path.unlink()
     return photo_table, missing_count
@@ -109,11 +118,11 @@ def export_objects(
 
     result = ExportResult()
     with stage_output(output_path, result) as path:
-        if suffix in MULTI_TABLE_WRITERS:
-            MULTI_TABLE_WRITERS[suffix](path, tables, projection)
-        elif suffix in SINGLE_TABLE_WRITERS:
-            SINGLE_TABLE_WRITERS[suffix](path, tables[0], projection)
-            write_csv(path.with_suffix(".relations.csv"), tables[1], projection)
+        if suffix in SINGLE_TABLE_SUFFIXES:
+            load_writer(suffix)(path, tables[0], projection)
+            load_writer(".csv")(path.with_suffix(".relations.csv"), tables[1], projection)
+        elif suffix in WRITER_NAMES:
+            load_writer(suffix)(path, tables, projection)
         else:
             photo_table, result.missing_photo_count = write_archive(session, path, layers, tables, projection)
             tables.append(photo_table)

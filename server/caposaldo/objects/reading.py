@@ -2,12 +2,14 @@
 
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlmodel import Session
 
-from caposaldo.core.database import fetch_value
+from caposaldo.core.database import fetch_encoded_row
 from caposaldo.objects.bbox import BoundingBox
 from caposaldo.objects.geometry import COORDINATE_DECIMALS
 from caposaldo.objects.schemas import ServerObject
+from caposaldo.objects.selection import prefer_single_index
 from caposaldo.projects.models import Project
 
 SIZE_SAMPLE_COUNT = 100
@@ -18,7 +20,7 @@ OBJECT_JSON = f"""concat(
     ',"geometry":', ST_AsGeoJSON(geometry, {COORDINATE_DECIMALS}, 0), ',"attributes":', attributes,
     ',"attachmentIds":', to_json(attachment_ids), ',"gpsAccuracyMeters":', coalesce(gps_accuracy_meters::text, 'null'),
     ',"createdBy":', to_json(created_by_name), ',"updatedByName":', to_json(updated_by_name),
-    ',"updatedAt":"', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    ',"updatedAt":"', to_char(updated_at AT TIME ZONE interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
     '","deleted":', deleted::text, '}}'
 )"""
 _RELATION_JSON = """concat(
@@ -41,13 +43,11 @@ WITH page AS (
         ORDER BY change_number LIMIT %(limit)s
     ) AS changes
 )
-SELECT convert_to(concat(
-    '{{"objects":[', objects, '],"relations":[', relations,
-    '],"nextCursor":"', next_cursor, '","hasMore":', (next_cursor < last_change_number)::text, '}}'
-), 'UTF8')
+SELECT objects, relations, next_cursor, next_cursor < last_change_number
 FROM page, project, coalesce(full_page_end, last_change_number) AS next_cursor
 WHERE project.id = %(project_id)s
 """
+_PAGE_JSON = b'{"objects":[%b],"relations":[%b],"nextCursor":"%d","hasMore":%b}'
 _IS_CHANGED = "project_id = %(project_id)s AND change_number > %(cursor)s"
 _IS_IN_BBOX = "ST_Intersects(geometry, ST_MakeEnvelope(%(west)s, %(south)s, %(east)s, %(north)s, 4326))"
 _IDS_IN_BBOX = f"SELECT id FROM feature_object WHERE project_id = %(project_id)s AND {_IS_IN_BBOX}"
@@ -77,14 +77,18 @@ def read_object_page(session: Session, project_id: str, cursor: int, limit: int,
     With `bbox`, it holds the objects that intersect the box and the relations that start at them.
     """
     parameters = {"project_id": project_id, "cursor": cursor, "limit": limit}
-    if bbox is None:
-        return bytes(fetch_value(session, _PROJECT_PAGE, parameters))
-    return bytes(fetch_value(session, _BBOX_PAGE, parameters | bbox._asdict()))
+    if bbox is not None:
+        prefer_single_index(session)
+        parameters |= bbox._asdict()
+    statement = _PROJECT_PAGE if bbox is None else _BBOX_PAGE
+    objects, relations, next_cursor, has_more = fetch_encoded_row(session, statement, parameters)
+    return _PAGE_JSON % (objects or b"", relations or b"", next_cursor, to_json(has_more))
 
 
 def read_server_object(session: Session, object_id: UUID) -> ServerObject:
     statement = f"SELECT {OBJECT_JSON} FROM feature_object WHERE id = %(id)s"
-    return ServerObject.model_validate_json(fetch_value(session, statement, {"id": object_id}))
+    (document,) = fetch_encoded_row(session, statement, {"id": object_id})
+    return ServerObject.model_validate_json(document)
 
 
 def estimate_object_bytes(session: Session, project: Project) -> int:
@@ -94,4 +98,5 @@ def estimate_object_bytes(session: Session, project: Project) -> int:
         "last_change_number": project.last_change_number,
         "step": project.last_change_number // SIZE_SAMPLE_COUNT + 1,
     }
-    return project.object_count * int(fetch_value(session, _AVERAGE_OBJECT_BYTES, parameters))
+    (average_bytes,) = fetch_encoded_row(session, _AVERAGE_OBJECT_BYTES, parameters)
+    return project.object_count * int(average_bytes)

@@ -11,8 +11,12 @@ from caposaldo.api_keys.service import is_api_key_valid
 from caposaldo.core.dependencies import SessionDep
 from caposaldo.core.error_responses import build_error_response
 from caposaldo.core.errors import CodedError, InputError, NotFoundError
+from caposaldo.core.rows import fetch_shared_row
 from caposaldo.core.schemas import IDENTIFIER_PATTERN
 from caposaldo.projects.models import Layer, Project, build_layer_id
+
+PROJECT_QUERY = "SELECT to_json(project)::text FROM project WHERE id = %(id)s"
+LAYER_QUERY = "SELECT to_json(layer)::text FROM layer WHERE id = %(id)s"
 
 bearer_scheme = HTTPBearer(scheme_name="apiKeyAsToken", auto_error=False)
 basic_scheme = HTTPBasic(scheme_name="apiKeyAsPassword", auto_error=False)
@@ -53,14 +57,17 @@ def authorize_project(
     key = bearer.credentials if bearer else basic.password if basic else None
     if not key or not is_api_key_valid(session, project_id, key):
         raise CodedError("unauthenticated", cause="send the project's API key as a Bearer token or Basic password")
-    return session.get_one(Project, project_id)
+    project = fetch_shared_row(session, Project, PROJECT_QUERY, {"id": project_id})
+    if project is None:
+        raise NotFoundError("project", project_id)
+    return project
 
 
 ProjectDep = Annotated[Project, Depends(authorize_project)]
 
 
 def get_published_layer(session: Session, project: Project, key: str) -> Layer:
-    layer = session.get(Layer, build_layer_id(project.id, key))
+    layer = fetch_shared_row(session, Layer, LAYER_QUERY, {"id": build_layer_id(project.id, key)})
     if layer is None or layer.archived:
         raise NotFoundError("collection", key)
     return layer

@@ -99,15 +99,13 @@ def list_ogc_features(
 ) -> Response:
     page = read_feature_page(session, get_published_layer(session, project, layer_key), query)
     links = [OgcLink(href=str(request.url), rel="self", type=GEOJSON_TYPE)]
-    if page.next_after:
-        next_url = request.url.include_query_params(after=page.next_after)
+    if page.has_more:
+        next_url = request.url.include_query_params(after=page.features.last_id)
         links.append(OgcLink(href=str(next_url), rel="next", type=GEOJSON_TYPE))
     matched = "" if page.matched_count is None else f'"numberMatched":{page.matched_count},'
-    return Response(
-        f'{{"type":"FeatureCollection",{matched}"numberReturned":{len(page.features)},'
-        f'"links":{LINKS_ADAPTER.dump_json(links).decode()},"features":[{",".join(page.features)}]}}',
-        media_type=GEOJSON_TYPE,
-    )
+    header = f'"type":"FeatureCollection",{matched}"numberReturned":{page.features.returned_count}'.encode()
+    body = b'{%b,"links":%b,"features":[%b]}' % (header, LINKS_ADAPTER.dump_json(links), page.features.json)
+    return Response(body, media_type=GEOJSON_TYPE)
 
 
 @router.get(
