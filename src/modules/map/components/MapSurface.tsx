@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { MapPressEvent, Region } from 'react-native-maps';
 
 import { usePlatform } from '../../../store/hooks';
@@ -13,6 +13,8 @@ import { convertBoundsToRegion, convertRegionToViewport } from '../utils/viewpor
 
 /** Further out the world repeats, and a region no longer tells the zoom. */
 const MIN_CAMERA_ZOOM = 4;
+/** On iOS, `maxZoomLevel` is compared with the zoom of 512-point tiles, so the camera can rest one level above it. */
+const MAX_ZOOM_EXCESS = Platform.OS === 'ios' ? 1 : 0;
 
 export interface MapSurfaceProps {
   size: MapSize;
@@ -50,7 +52,7 @@ export default function MapSurface({
 
   const handleRegionChange = (region: Region) => {
     regionRef.current = region;
-    viewportRef.current = convertRegionToViewport(region, size, maxZoom);
+    viewportRef.current = convertRegionToViewport(region, size, maxZoom + MAX_ZOOM_EXCESS);
     onViewportChange?.(viewportRef.current);
   };
 

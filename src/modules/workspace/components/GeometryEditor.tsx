@@ -62,6 +62,7 @@ export default function GeometryEditor({
     <View testID="geometry-editor" style={styles.screen}>
       <ProjectMap
         ref={cameraRef}
+        isFullScreen
         isDimmed
         projectId={project.id}
         filter={filter}

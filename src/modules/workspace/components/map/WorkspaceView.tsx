@@ -50,6 +50,7 @@ export default function WorkspaceView({ project }: WorkspaceViewProps) {
       {initialBounds && (
         <ProjectMap
           ref={cameraRef}
+          isFullScreen
           projectId={project.id}
           initialBounds={initialBounds}
           filter={workspace.mapFilter}
