@@ -61,7 +61,7 @@ export interface LinkedObject {
 }
 
 /** `unsaved` is a photo that no saved object lists. */
-export type UploadState = 'unsaved' | 'pending' | 'failed' | 'uploaded';
+type UploadState = 'unsaved' | 'pending' | 'failed' | 'uploaded';
 
 /** A photo whose file is on the device. */
 export interface Attachment {

@@ -84,3 +84,79 @@ test('nothing is sent until the pull from the start completes, even across a res
 
   expect(await device.sync()).toMatchObject({ status: 'ok', sent: 2 });
 });
+
+test('an edit synced after the backup becomes a conflict even if the restored object has passed its version', async () => {
+  const { device, firstId, restoreBackup } = await prepareBackup();
+  await device.edit(firstId, { pressure: 4 });
+  await device.sync();
+  await restoreBackup();
+  await updateServerObject(firstId, { attributes: { notes: 'Leaking' } });
+  await updateServerObject(firstId, { attributes: { notes: 'Repaired' } });
+
+  await device.sync();
+
+  expect(await device.getObject(firstId)).toMatchObject({ syncState: 'conflict', attributes: { pressure: 4 } });
+});
+
+test('an edit that the backup holds takes later versions without a conflict', async () => {
+  const { device, project, firstId } = await prepareTeam();
+  await device.edit(firstId, { pressure: 4 });
+  await device.sync();
+  const restoreBackup = await backUpProject(project.id);
+  await restoreBackup();
+  await updateServerObject(firstId, { attributes: { pressure: 5 } });
+
+  await device.sync();
+
+  expect(await device.getObject(firstId)).toMatchObject({ syncState: 'synced', attributes: { pressure: 5 } });
+});
+
+test("a conflict over a reused version number preselects a colleague's new photo", async () => {
+  const { device, colleague, firstId, restoreBackup } = await prepareBackup();
+  await device.edit(firstId, { pressure: 4 });
+  await device.sync();
+  await restoreBackup();
+  const attachmentId = await colleague.addPhoto(firstId);
+  await colleague.sync();
+
+  await device.sync();
+
+  expect((await device.services.conflicts.getDetails(firstId)).preselection.attachmentIds).toEqual([attachmentId]);
+});
+
+test('a conflict caused by a restore in mid-run shows the restored copy', async () => {
+  const { device, firstId, restoreBackup } = await prepareBackup();
+  await device.edit(firstId, { pressure: 4 });
+  await device.sync();
+  await device.edit(firstId, { pressure: 5 });
+  device.network.intercept('POST /sync/objects', (request) => restoreBackup().then(request.deliver), 1);
+
+  await device.sync();
+
+  expect(await device.services.conflicts.getDetails(firstId)).toMatchObject({ server: { serverVersion: 1 } });
+});
+
+test('a photo uploaded after the backup is sent again for an object synced before it', async () => {
+  const { device, project, firstId } = await prepareTeam();
+  const bytes = createPhotoBytes();
+  const attachmentId = await device.addPhoto(firstId, bytes);
+  device.network.intercept('POST /attachments', dropRequest, 2);
+  await device.sync();
+  const restoreBackup = await backUpProject(project.id);
+  await device.sync();
+  await restoreBackup();
+
+  await device.sync();
+
+  expect(await device.services.api.getAttachment(attachmentId)).toEqual(bytes);
+});
+
+test('a photo uploaded before its object is not sent again', async () => {
+  const { device, project, firstId } = await prepareTeam();
+  await device.addPhoto(firstId);
+  await device.sync();
+  const restoreBackup = await backUpProject(project.id);
+  await restoreBackup();
+
+  expect(await device.sync()).toMatchObject({ status: 'ok', sent: 0 });
+});

@@ -1,6 +1,6 @@
 import type { FileStorage, SqlValue } from '../../../platform/types';
 import { IN_JSON_ARRAY, type SqlReader, type Transaction } from '../../../services/database';
-import type { Attachment, UploadState } from '../../../types/domain';
+import type { Attachment } from '../../../types/domain';
 
 /** The condition for a photo that a saved object lists and the server has not acknowledged. */
 export const IS_UNSENT_ATTACHMENT = "upload_state IN ('pending', 'failed')";
@@ -23,16 +23,23 @@ export async function insertAttachment(transaction: Transaction, attachment: Att
   );
 }
 
-/** Queues for upload those of `attachmentIds` whose file the device holds in `currentState`. */
-export async function queueUploads(
-  transaction: Transaction,
-  attachmentIds: string[],
-  currentState: UploadState,
-): Promise<void> {
+/** Queues for upload those of `attachmentIds` that are unsaved. */
+export async function queueUnsavedUploads(transaction: Transaction, attachmentIds: string[]): Promise<void> {
   if (attachmentIds.length === 0) return;
   await transaction.run(
-    `UPDATE attachments SET upload_state = 'pending' WHERE local_id ${IN_JSON_ARRAY} AND upload_state = ?`,
-    [JSON.stringify(attachmentIds), currentState],
+    `UPDATE attachments SET upload_state = 'pending' WHERE local_id ${IN_JSON_ARRAY} AND upload_state = 'unsaved'`,
+    [JSON.stringify(attachmentIds)],
+  );
+}
+
+/** Records that the server lists `attachmentIds` without having their files, and queues the uploaded ones again. */
+export async function queueMissingUploads(transaction: Transaction, attachmentIds: string[]): Promise<void> {
+  if (attachmentIds.length === 0) return;
+  await transaction.run(
+    `UPDATE attachments
+     SET was_reported_missing = 1, upload_state = iif(upload_state = 'uploaded', 'pending', upload_state)
+     WHERE local_id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(attachmentIds)],
   );
 }
 

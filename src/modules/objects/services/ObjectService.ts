@@ -3,7 +3,7 @@ import { AppError } from '../../../services/AppError';
 import type { Transaction } from '../../../services/database';
 import type { ServiceContext } from '../../../services/ServiceContext';
 import type { FeatureObject, Layer, ObjectContent } from '../../../types/domain';
-import { queueUploads } from '../../attachments/services/attachmentRows';
+import { queueUnsavedUploads } from '../../attachments/services/attachmentRows';
 import { insertPendingRelation, readLinkEnds, unlinkRelations } from '../../relations/services/relationRows';
 import { getLinkRejection } from '../../relations/utils/linkRules';
 import { readLayer } from './LayerService';
@@ -65,7 +65,7 @@ export class ObjectService {
       }
 
       await this.saveContent(transaction, input, layer);
-      await queueUploads(transaction, input.attachmentIds, 'unsaved');
+      await queueUnsavedUploads(transaction, input.attachmentIds);
       await unlinkRelations(transaction, input.removedRelationIds ?? []);
       for (const targetId of input.addedLinkObjectIds ?? []) {
         await this.addLink(transaction, input.localId, layer, targetId);

@@ -2,12 +2,13 @@ import { ApiError, type ObjectWriteResult } from '../../../services/api';
 import { IN_JSON_ARRAY, type Transaction } from '../../../services/database';
 import type { ServiceContext } from '../../../services/ServiceContext';
 import type { PendingOperation, SyncFailure } from '../../../types/domain';
-import { queueUploads } from '../../attachments/services/attachmentRows';
+import { queueMissingUploads } from '../../attachments/services/attachmentRows';
 import { readLayer } from '../../objects/services/LayerService';
 import type { ObjectRecord, OutboxRequest } from '../../objects/services/objectRecord';
 import type { ObjectRepository } from '../../objects/services/ObjectRepository';
 import { readObjectRecord } from '../../objects/services/objectRows';
 import { validateAttributes } from '../../objects/utils/attributeValidation';
+import { writeAcknowledgedRequest } from './acknowledgedRequestRows';
 import { toSyncFailure, type Sender, type SendOutcome, type SendScope } from './sender';
 import { acknowledgeRequest, applyConflict, applyRejection } from './serverTransitions';
 
@@ -92,7 +93,8 @@ export class ObjectSender {
         await this.repository.update(transaction, objectId, 'server', (current) =>
           acknowledgeRequest(current, request, serverVersion),
         );
-        await queueUploads(transaction, missingAttachmentIds, 'uploaded');
+        await writeAcknowledgedRequest(transaction, record, request);
+        await queueMissingUploads(transaction, missingAttachmentIds);
       });
       return 'sent';
     } catch (error) {

@@ -6,6 +6,15 @@ import { readPendingCounts } from './pendingCounts';
 import type { PullOptions, PullService } from './PullService';
 import { refreshSchema } from './refreshSchema';
 
+const PROJECT_DATA_TABLES = [
+  'objects',
+  'relations',
+  'layers',
+  'unconfirmed_ids',
+  'acknowledged_requests',
+  'acknowledged_unlinks',
+];
+
 /** Downloads and removes a project's layers, objects, relations and photos. Its tiles are not handled here. */
 export class ProjectDataService {
   constructor(
@@ -35,7 +44,7 @@ export class ProjectDataService {
 
       await deleteAttachments(transaction, fileStorage, 'project_id = ?', [projectId]);
       await unindexProject(transaction, projectId);
-      for (const table of ['objects', 'relations', 'layers', 'unconfirmed_ids']) {
+      for (const table of PROJECT_DATA_TABLES) {
         await transaction.run(`DELETE FROM ${table} WHERE project_id = ?`, [projectId]);
       }
       await transaction.run(

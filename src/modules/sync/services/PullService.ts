@@ -4,8 +4,10 @@ import type { ServiceContext } from '../../../services/ServiceContext';
 import type { ServerObject } from '../../../types/domain';
 import { createRecordFromCopy } from '../../objects/services/objectRecord';
 import type { ObjectRepository } from '../../objects/services/ObjectRepository';
+import { readAcknowledgedRequests } from './acknowledgedRequestRows';
+import { reconcileDeletedObject, reconcileRestoredCopy } from './restoreTransitions';
 import { confirmIds, finishReconciliation, isReconciling } from './serverRestore';
-import { receiveServerCopy, reconcileRestoredCopy } from './serverTransitions';
+import { receiveServerCopy } from './serverTransitions';
 
 const PAGE_SIZE = 1000;
 
@@ -25,15 +27,15 @@ export class PullService {
   /** Stores a project's changes since its cursor. Each page is committed together with the cursor that follows it. */
   async pullProject(projectId: string, { signal, onProgress }: PullOptions): Promise<void> {
     const { api, database } = this.context;
-    let position = await readPosition(database, projectId);
+    let pullState = await readPullState(database, projectId);
     let objectCount = 0;
 
-    while (position !== null) {
-      const { cursor } = position;
+    while (pullState !== null) {
+      const { cursor } = pullState;
       const page = await api.getObjectPage(projectId, cursor, PAGE_SIZE, signal);
-      position = await database.transact(async (transaction) => {
+      pullState = await database.transact(async (transaction) => {
         // The user can remove the project's data while the request is in flight.
-        if ((await readPosition(transaction, projectId))?.cursor !== cursor) return null;
+        if ((await readPullState(transaction, projectId))?.cursor !== cursor) return null;
         await this.storePage(transaction, projectId, page);
         return page.hasMore ? { cursor: page.nextCursor } : null;
       });
@@ -57,23 +59,28 @@ export class PullService {
     await transaction.run('UPDATE projects SET last_sync_at = ? WHERE id = ?', [new Date().toISOString(), projectId]);
   }
 
-  private storeObjects(
+  private async storeObjects(
     transaction: Transaction,
     projectId: string,
     copies: ServerObject[],
     unconfirmedIds: Set<string>,
   ): Promise<void> {
     const copiesById = new Map(copies.map((copy) => [copy.serverId, copy]));
-    return this.repository.updateAll(transaction, [...copiesById.keys()], 'server', (record, objectId) => {
+    const acknowledgedRequests = await readAcknowledgedRequests(transaction, [...unconfirmedIds]);
+
+    await this.repository.updateAll(transaction, [...copiesById.keys()], 'server', (record, objectId) => {
       const copy = copiesById.get(objectId) as ServerObject;
+      const request = acknowledgedRequests.get(objectId);
+      if (record === null && request?.operation === 'delete') return reconcileDeletedObject(projectId, copy, request);
       if (record === null) return createRecordFromCopy(projectId, copy);
-      return unconfirmedIds.has(objectId) ? reconcileRestoredCopy(record, copy) : receiveServerCopy(record, copy);
+      if (unconfirmedIds.has(objectId)) return reconcileRestoredCopy(record, copy, request);
+      return receiveServerCopy(record, copy);
     });
   }
 }
 
 /** Returns null if the device holds no schema of the project. */
-function readPosition(reader: SqlReader, projectId: string): Promise<{ cursor: string | null } | null> {
+function readPullState(reader: SqlReader, projectId: string): Promise<{ cursor: string | null } | null> {
   return reader.getFirst('SELECT pull_cursor AS cursor FROM projects WHERE id = ? AND epoch IS NOT NULL', [projectId]);
 }
 

@@ -5,7 +5,6 @@ import {
   type ObjectRecord,
   type OutboxRequest,
 } from '../../objects/services/objectRecord';
-import { areContentsEqual } from '../../objects/utils/contentEquality';
 
 /** Keeps `copy` beside the record if it is the newest seen. It replaces the content only once the record is clean. */
 export function receiveServerCopy(record: ObjectRecord, copy: ServerObject): ObjectRecord {
@@ -31,47 +30,13 @@ export function acknowledgeRequest(
   return cleanRecord;
 }
 
-/** Applies a 409. */
+/** Applies a 409. A conflict always has a copy to show, even one that a server restore has made older than the base. */
 export function applyConflict(record: ObjectRecord, copy: ServerObject): ObjectRecord {
-  return { ...receiveServerCopy(record, copy), request: null, isForced: false, hasConflict: true, failure: null };
+  const serverCopy = receiveServerCopy(record, copy).serverCopy ?? copy;
+  return { ...record, serverCopy, request: null, isForced: false, hasConflict: true, failure: null };
 }
 
 /** Applies a 413 or 422. `failure` does not describe a change made since `request` was stored. */
 export function applyRejection(record: ObjectRecord, request: OutboxRequest, failure: SyncFailure): ObjectRecord {
   return { ...record, request: null, failure: record.localRevision === request.localRevision ? failure : null };
-}
-
-/** Applies the first copy that a restored server lists. Versions seen before the restore may name other content now. */
-export function reconcileRestoredCopy(record: ObjectRecord, copy: ServerObject): ObjectRecord {
-  const { serverVersion, pendingOperation } = record;
-  const acknowledgedContent = record.baseContent ?? record.content;
-  const updatedRecord = { ...record, serverCopy: copy };
-  if (serverVersion === null || copy.serverVersion > serverVersion) return updatedRecord;
-
-  const isNothingLost = !copy.deleted && areContentsEqual(acknowledgedContent, copy);
-  if (isNothingLost && copy.serverVersion === serverVersion) return updatedRecord;
-  if (isNothingLost) return { ...updatedRecord, serverVersion: copy.serverVersion, request: null };
-
-  return {
-    ...updatedRecord,
-    serverVersion: copy.serverVersion,
-    pendingOperation: pendingOperation ?? 'update',
-    baseContent: copy,
-    request: null,
-    isForced: false,
-    hasConflict: true,
-    failure: null,
-  };
-}
-
-/** Turns an object that a restored server lacks into a creation. */
-export function reconcileMissingObject(record: ObjectRecord): ObjectRecord {
-  return {
-    ...record,
-    ...CLEAN_STATE,
-    pendingOperation: record.pendingOperation === 'delete' ? 'delete' : 'create',
-    request: record.request?.operation === 'create' ? record.request : null,
-    serverVersion: null,
-    serverCopy: null,
-  };
 }

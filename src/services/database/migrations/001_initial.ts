@@ -98,6 +98,7 @@ const OBJECT_TABLES = `
     sha256 TEXT NOT NULL,
     remote_key TEXT,
     upload_state TEXT NOT NULL,
+    was_reported_missing INTEGER NOT NULL DEFAULT 0,
     failure TEXT
   );
   CREATE INDEX unsent_attachments ON attachments (project_id) WHERE upload_state IN ('pending', 'failed');`;
@@ -114,14 +115,31 @@ const SYNC_TABLES = `
     interruption TEXT
   );
 
-  -- The objects and relations that the device held when the project's epoch changed and that no pull has listed since.
+  CREATE TABLE key_values (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+  CREATE TABLE recovery_records (key TEXT PRIMARY KEY, value TEXT NOT NULL);`;
+
+const SERVER_RESTORE_TABLES = `
+  -- The ids that the device knew when the project's epoch changed and that no pull has listed since.
   CREATE TABLE unconfirmed_ids (
     project_id TEXT NOT NULL,
     local_id TEXT NOT NULL,
     PRIMARY KEY (project_id, local_id)
   ) WITHOUT ROWID;
 
-  CREATE TABLE key_values (key TEXT PRIMARY KEY, value TEXT NOT NULL);
-  CREATE TABLE recovery_records (key TEXT PRIMARY KEY, value TEXT NOT NULL);`;
+  -- The last request of this device that the server acknowledged for each object. It outlives a deleted object.
+  CREATE TABLE acknowledged_requests (local_id TEXT PRIMARY KEY, project_id TEXT NOT NULL, request TEXT NOT NULL);
 
-export const INITIAL_SCHEMA = [PROJECT_TABLES, OBJECT_TABLES, INDEX_SCHEMA, SYNC_TABLES].join('\n');
+  -- The relations that this device has unlinked. Both a response and a pull can acknowledge an unlink.
+  CREATE TABLE acknowledged_unlinks (
+    local_id TEXT PRIMARY KEY,
+    project_id TEXT NOT NULL,
+    from_object_id TEXT NOT NULL,
+    to_object_id TEXT NOT NULL
+  );
+  CREATE TRIGGER store_acknowledged_unlink AFTER DELETE ON relations WHEN old.pending_operation = 'delete' BEGIN
+    REPLACE INTO acknowledged_unlinks VALUES (old.local_id, old.project_id, old.from_object_id, old.to_object_id);
+  END;`;
+
+export const INITIAL_SCHEMA = [PROJECT_TABLES, OBJECT_TABLES, INDEX_SCHEMA, SYNC_TABLES, SERVER_RESTORE_TABLES].join(
+  '\n',
+);
