@@ -1,7 +1,7 @@
 import type { FileStorage } from '../../../platform/types';
 import { IN_JSON_ARRAY, RECOVERY_IDS_QUERY, type Transaction } from '../../../services/database';
 import { deleteAttachments } from '../../attachments/services/attachmentRows';
-import { purgeRelationsOfObject } from '../../relations/services/relationRows';
+import { purgeRelationsOfObject } from './relationRows';
 import { listReferencedAttachmentIds, normalizeRecord, type ObjectRecord } from './objectRecord';
 import { deleteObjectRecords, readObjectRecords, writeObjectRecords } from './objectRows';
 

@@ -2,7 +2,7 @@ import type { ServiceContext } from '../../../services/ServiceContext';
 import type { LinkedObject } from '../../../types/domain';
 import { readLayer } from '../../objects/services/LayerService';
 import { readVisibleObject } from '../../objects/services/objectRows';
-import { readLinkEnds } from './relationRows';
+import { readLinkEnds } from '../../objects/services/relationRows';
 
 /** Reads links. They are written with the form of one of their objects. */
 export class RelationService {

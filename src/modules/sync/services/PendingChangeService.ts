@@ -7,7 +7,7 @@ import type { ObjectRecord } from '../../objects/services/objectRecord';
 import type { ObjectRepository } from '../../objects/services/ObjectRepository';
 import { readObjectRecords } from '../../objects/services/objectRows';
 import { applyEdit, discardChange } from '../../objects/services/userTransitions';
-import { unlinkRelations } from '../../relations/services/relationRows';
+import { unlinkRelations } from '../../objects/services/relationRows';
 import {
   PENDING_ITEMS_QUERY,
   readPendingCounts,

@@ -13,7 +13,7 @@ import SelectionHighlight from '../../../map/components/SelectionHighlight';
 import type { MapCamera, ObjectSummary, Viewport } from '../../../map/types';
 import { findNearestPosition, getGeometryCenter } from '../../../map/utils/geometryDistance';
 import LinkCandidateList, { type LinkCandidate } from '../../../relations/components/LinkCandidateList';
-import { getLinkRejection } from '../../../relations/utils/linkRules';
+import { getLinkRejection } from '../../../objects/utils/linkRules';
 import { useLinkCandidates } from '../../hooks/useLinkCandidates';
 import LinkPickerMessage from './LinkPickerMessage';
 
