@@ -5,6 +5,7 @@ import { createNativePlatform } from './createNativePlatform';
 
 jest.mock('react-native-maps', () => ({ Marker: 'NativeMarker' }));
 jest.mock('expo-sqlite', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('./native/googleTokenProvider', () => ({}));
 jest.mock('./native/networkStatus', () => ({ createNetworkStatus: jest.fn() }));
 jest.mock('./native/photoSource', () => ({}));
