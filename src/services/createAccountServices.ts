@@ -40,7 +40,7 @@ export async function createAccountServices(options: AccountServicesOptions) {
   const teamStatus = new TeamStatusService(context, keyValues);
   const sync = new SyncService(context, repository, pull, teamStatus);
 
-  // What the end of the previous process left behind. A failure, such as a full disk, must not lock the user out.
+  // Cleans up after the previous process. A failure, such as a full disk, must not keep the account from opening.
   await failInterruptedSyncRuns(database).catch(console.warn);
   await projectData.removeIncompleteDownloads().catch(console.warn);
   await database.transact((transaction) => repository.adoptDeferredCopies(transaction)).catch(console.warn);

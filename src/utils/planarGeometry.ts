@@ -25,7 +25,7 @@ export function subtractPositions(end: Position, start: Position): { x: number; 
 }
 
 /** Returns the offset of `target` from `origin` in metres, on a plane that is accurate at street scale. */
-export function computePlanarOffset(origin: Position, target: Position): { east: number; north: number } {
+function computePlanarOffset(origin: Position, target: Position): { east: number; north: number } {
   const [, latitude] = getCoordinatePair(origin);
   const { x, y } = subtractPositions(target, origin);
   return { east: x * METERS_PER_DEGREE * Math.cos((latitude * Math.PI) / 180), north: y * METERS_PER_DEGREE };

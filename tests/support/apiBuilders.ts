@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildLine, buildPoint, buildPolygon } from './geometryBuilders';
 import { buildTestLayers, TEST_CENTER, TEST_EXTENT } from './server/testLayers';
 
 export const PROJECT_ID = 'water';
 
-export function buildUser(overrides = {}) {
+function buildUser(overrides = {}) {
   return {
     id: 'user-1',
     email: 'anna@utility.example',
@@ -66,6 +67,21 @@ export function buildServerObject(overrides = {}) {
   };
 }
 
+export const LAYERS = buildServerLayers();
+export const [HYDRANTS, PIPES, ZONES] = LAYERS;
+
+export function buildHydrant(code, offset, attributes = {}) {
+  return buildServerObject({ geometry: buildPoint(offset), attributes: { code, ...attributes } });
+}
+
+export function buildPipe(code, ...offsets) {
+  return buildServerObject({ layerId: PIPES.id, geometry: buildLine(...offsets), attributes: { code } });
+}
+
+export function buildZone(code, ...squares) {
+  return buildServerObject({ layerId: ZONES.id, geometry: buildPolygon(...squares), attributes: { code } });
+}
+
 /** Returns a basemap with one 10 kB tile at each zoom up to `zoomMax`. */
 export function buildBasemap(zoomMax = 18) {
   const zoomLevels = [];
@@ -83,3 +99,4 @@ export function buildObjectInput(overrides = {}) {
 }
 
 export const PNG_BYTES = Uint8Array.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
+export const JPEG_BYTES = Uint8Array.from([0xff, 0xd8, 0xff, 0xe0, 0x00, 0x10]);

@@ -31,7 +31,7 @@ const ACTION_WEIGHTS = {
   discardChange: 1,
 };
 
-/** One seeded history of several devices: random steps over a faulty network, then syncs over a sound one. */
+/** One seeded history of several devices: random steps over a faulty network, then syncs over a fault-free one. */
 export class Schedule {
   readonly log: string[] = [];
   /** The errors of the app that no kill explains. */
@@ -52,8 +52,8 @@ export class Schedule {
   }
 
   /** Gives each member a device that holds the project's first objects. */
-  async prepare(crew: Session[]): Promise<void> {
-    for (const session of crew) {
+  async prepare(sessions: Session[]): Promise<void> {
+    for (const session of sessions) {
       const database = createMemoryDatabase();
       this.databases.push(database);
       const device = new TestDevice(this.project, { openDatabase: database.openDatabase });

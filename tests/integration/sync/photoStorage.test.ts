@@ -11,7 +11,7 @@ test.each([
   expect(await device.listPhotoFiles()).toEqual([]);
 });
 
-test("removing a form's unsaved photos spares the saved ones", async () => {
+test("removing a form's unsaved photos keeps the saved ones", async () => {
   const { device, firstId } = await prepareProject();
   const [savedId, unsavedId] = [await device.addPhoto(firstId), await device.importPhoto(firstId)];
 
@@ -40,20 +40,45 @@ test('discarding an unsent photo takes it off its object', async () => {
   expect(await device.listPhotoFiles()).toEqual([]);
 });
 
-test('a launch deletes unsaved and unknown files, and spares saved photos and those of a recovery record', async () => {
-  const { device, firstId } = await prepareProject();
-  const uploadedId = await device.addPhoto(firstId);
-  await device.sync();
-  const pendingId = await device.addPhoto(firstId);
-  const recoveredId = await device.importPhoto(firstId);
-  await device.services.recovery.set('form', { values: { attachmentIds: [recoveredId] } });
-  await device.importPhoto(firstId);
-  await device.platform.fileStorage.writeBytes(`${device.services.directory}/photos/unknown.jpg`, new Uint8Array(1));
+describe('a launch', () => {
+  test('deletes an unsaved photo', async () => {
+    const { device, firstId } = await prepareProject();
+    await device.importPhoto(firstId);
 
-  await device.launch();
+    await device.launch();
 
-  const expectedNames = [uploadedId, pendingId, recoveredId].map((id) => `${id}.jpg`);
-  expect((await device.listPhotoFiles()).sort()).toEqual(expectedNames.sort());
+    expect(await device.listPhotoFiles()).toEqual([]);
+  });
+
+  test('deletes a file that has no row', async () => {
+    const { device } = await prepareProject();
+    await device.platform.fileStorage.writeBytes(`${device.services.directory}/photos/unknown.jpg`, new Uint8Array(1));
+
+    await device.launch();
+
+    expect(await device.listPhotoFiles()).toEqual([]);
+  });
+
+  test('keeps saved photos, whether uploaded or pending', async () => {
+    const { device, firstId } = await prepareProject();
+    await device.addPhoto(firstId);
+    await device.sync();
+    await device.addPhoto(firstId);
+
+    await device.launch();
+
+    expect(await device.listPhotoFiles()).toHaveLength(2);
+  });
+
+  test('keeps the photo of a recovery record', async () => {
+    const { device, firstId } = await prepareProject();
+    const attachmentId = await device.importPhoto(firstId);
+    await device.services.recovery.set('form', { values: { attachmentIds: [attachmentId] } });
+
+    await device.launch();
+
+    expect(await device.listPhotoFiles()).toEqual([`${attachmentId}.jpg`]);
+  });
 });
 
 test('a photo whose file is gone fails by itself', async () => {
