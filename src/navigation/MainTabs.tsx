@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing, textStyles } from '../config/theme';
+import { colors, radius, spacing, textStyles } from '../config/theme';
 import { Icon, KeepAwake, type IconName } from '../modules/common/components';
 import { usePendingCounts } from '../modules/common/hooks/usePendingCounts';
 import { useTrackRecovery } from '../modules/drawing/hooks/useTrackRecovery';
@@ -64,5 +64,12 @@ function buildTabOptions(title: string, icon: IconName): BottomTabNavigationOpti
 }
 
 const styles = StyleSheet.create({
-  badge: { end: -spacing.sm, fontSize: textStyles.caption.fontSize, fontWeight: textStyles.captionStrong.fontWeight },
+  badge: {
+    end: -spacing.sm,
+    // The default height is fixed, and clips large text.
+    height: 'auto',
+    borderRadius: radius.pill,
+    fontSize: textStyles.caption.fontSize,
+    fontWeight: textStyles.captionStrong.fontWeight,
+  },
 });

@@ -14,7 +14,7 @@ export default {
   syncState: {
     synced: 'Synced',
     new: 'Pending',
-    modified: 'Modified',
+    modified: 'Edited',
     deleted: 'Deleted',
     conflict: 'Conflict',
     error: 'Error',

@@ -9,7 +9,7 @@ export default {
   },
   side: { mine: 'Mine', server: 'Server', both: 'Both' },
   changedByBoth: 'Changed by both',
-  noValue: 'Empty',
+  noValue: 'Not set',
   position: 'Position',
   shape: 'Shape',
   unchanged: 'Unchanged',

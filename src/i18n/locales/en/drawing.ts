@@ -1,6 +1,6 @@
 export default {
   measureTitle: 'Measure',
-  close: { create: 'Close drawing', edit: 'Close geometry editing', measure: 'Close measuring' },
+  close: { create: 'Close drawing', edit: 'Close shape editing', measure: 'Close measuring' },
   finish: 'Finish',
   undo: 'Undo',
   actions: {
@@ -74,7 +74,7 @@ export default {
     title: { create: 'Discard this drawing?', edit: 'Discard these changes?', measure: 'Discard this measurement?' },
     message: {
       create: 'The vertices you have placed will be lost.',
-      edit: 'The object will keep its previous geometry.',
+      edit: 'The object will keep its previous shape.',
       measure: 'The track you have walked will be lost.',
     },
     confirm: 'Discard',

@@ -1,7 +1,7 @@
 export default {
   scale: 'Scale: {{distance}}',
   locate: 'Centre on my position',
-  omittedShapes: 'Zoom in to see all lines and areas',
+  omittedShapes: 'Zoom in to see all lines and polygons',
   objectsFailed: 'Could not load the objects',
   offline: 'Offline · work is saved',
   readOnly: 'Licence expired · read-only',

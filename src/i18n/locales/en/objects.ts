@@ -11,7 +11,7 @@ export default {
   vertexCount_one: '{{count, number}} vertex',
   vertexCount_other: '{{count, number}} vertices',
   gpsAccuracy: 'GPS ± {{accuracy}}',
-  geometry: 'Geometry',
+  geometry: 'Shape',
   editedByYou: 'Edited by you {{time}}',
   editedBy: 'Edited by {{name}} {{time}}',
   conflict: { message: 'This object also changed on the server. Choose what to keep.', resolve: 'Resolve conflict' },

@@ -2,6 +2,8 @@ export default {
   title: 'Sync',
   waitingCount_one: '1 change waiting',
   waitingCount_other: '{{count, number}} changes waiting',
+  changeCount_one: '1 change',
+  changeCount_other: '{{count, number}} changes',
   nothingWaiting: 'No changes waiting',
   nothingWaitingHint: 'All your work is on the server.',
   headline: {

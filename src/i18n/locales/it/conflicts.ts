@@ -5,13 +5,13 @@ export default {
   explanation: {
     bothEdited: '{{name}} ha modificato questo oggetto {{time}}, dopo la tua ultima sincronizzazione.',
     deletedOnServer:
-      '{{name}} ha eliminato questo oggetto {{time}}, ma tu l’hai modificato. Se tieni il tuo, viene ripristinato per tutti.',
+      '{{name}} ha eliminato questo oggetto {{time}}, ma tu l’hai modificato. Se lo ripristini, torna per tutti.',
     deletedOnDevice:
-      'Hai eliminato questo oggetto, ma {{name}} l’ha modificato {{time}}. Se lo elimini, spariscono anche le sue modifiche.',
+      'Hai eliminato questo oggetto, ma {{name}} l’ha modificato {{time}}. Se lo elimini, le sue modifiche vanno perse.',
   },
   side: { mine: 'Mio', server: 'Server', both: 'Entrambi' },
-  changedByBoth: 'Cambiato da entrambi',
-  noValue: 'Vuoto',
+  changedByBoth: 'Modificato da entrambi',
+  noValue: 'Non indicato',
   position: 'Posizione',
   shape: 'Geometria',
   unchanged: 'Invariata',
@@ -25,14 +25,14 @@ export default {
   equalFields_other: 'Altri {{count, number}} campi sono uguali.',
   allFieldsEqual: 'Tutti i campi sono uguali.',
   keepMine: {
-    bothEdited: 'Tieni il mio',
-    deletedOnServer: 'Tieni il mio: ripristinalo',
-    deletedOnDevice: 'Tieni il mio: eliminalo',
+    bothEdited: 'Mia versione',
+    deletedOnServer: 'Ripristina la mia versione',
+    deletedOnDevice: 'Elimina comunque',
   },
   keepServer: {
-    bothEdited: 'Tieni il server',
-    deletedOnServer: 'Tieni il server: eliminalo',
-    deletedOnDevice: 'Tieni il server: ripristinalo',
+    bothEdited: 'Versione server',
+    deletedOnServer: 'Accetta l’eliminazione',
+    deletedOnDevice: 'Ripristina dal server',
   },
   keepSelected: 'Tieni i valori selezionati',
   resolved: 'Conflitto risolto',

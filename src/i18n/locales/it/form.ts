@@ -2,7 +2,7 @@ export default {
   newTitle: 'Nuovo oggetto',
   editTitle: 'Modifica oggetto',
   save: 'Salva',
-  saveAndAddAnother: 'Salva e aggiungi altro',
+  saveAndAddAnother: 'Salva e nuovo',
   savedAddNext: 'Salvato. Posiziona il prossimo.',
   saveFailed: 'Salvataggio non riuscito. I dati inseriti sono ancora qui.',
   deleteObject: 'Elimina oggetto',

@@ -3,7 +3,7 @@ import type en from '../en/map';
 export default {
   scale: 'Scala: {{distance}}',
   locate: 'Centra sulla mia posizione',
-  omittedShapes: 'Ingrandisci per vedere altre linee e aree',
+  omittedShapes: 'Ingrandisci per vedere tutte le geometrie',
   objectsFailed: 'Oggetti non caricati',
   offline: 'Offline · lavoro salvato',
   readOnly: 'Licenza scaduta · sola lettura',
@@ -19,7 +19,7 @@ export default {
       searching: 'Ricerca segnale…',
       off: 'GPS spento',
       approximate: 'Posizione approssimativa',
-      denied: 'Posizione non consentita',
+      denied: 'GPS non autorizzato',
     },
     hints: {
       good: 'La precisione rientra nella soglia di {{threshold}}.',

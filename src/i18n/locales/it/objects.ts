@@ -14,7 +14,10 @@ export default {
   geometry: 'Geometria',
   editedByYou: 'Modificato da te {{time}}',
   editedBy: 'Modificato da {{name}} {{time}}',
-  conflict: { message: 'L’oggetto è cambiato anche sul server. Scegli cosa tenere.', resolve: 'Risolvi conflitto' },
+  conflict: {
+    message: 'L’oggetto è stato modificato anche sul server. Scegli cosa tenere.',
+    resolve: 'Risolvi conflitto',
+  },
   syncFailure: { title: 'Non sincronizzato', details: 'Dettagli' },
   missing: { title: 'L’oggetto non c’è più', message: 'È stato eliminato, su questo telefono o da un collega.' },
   deleteDialog: {
@@ -22,6 +25,6 @@ export default {
     newMessage:
       'Esiste solo su questo telefono. Verranno eliminati anche foto e collegamenti, senza poterli recuperare.',
     syncedMessage:
-      'Verranno tolti anche foto e collegamenti. Alla prossima sincronizzazione sarà eliminato per tutta la squadra.',
+      'Verranno eliminati anche foto e collegamenti. Alla prossima sincronizzazione sparirà per tutta la squadra.',
   },
 };

@@ -8,7 +8,7 @@ export default {
   next: 'Foto successiva',
   limitReached: 'Un oggetto può avere al massimo {{max}} foto. Rimuovine una per aggiungerne un’altra.',
   problem: {
-    tooLarge: 'Una foto non è stata aggiunta: supera {{size}}.',
+    tooLarge: 'Foto non aggiunta: supera {{size}}.',
     addFailed: 'Impossibile aggiungere la foto. Controlla lo spazio libero e riprova.',
     cameraDenied: 'Caposaldo non ha accesso alla fotocamera. Consentilo nelle impostazioni del telefono.',
     galleryDenied: 'Caposaldo non ha accesso alle foto. Consentilo nelle impostazioni del telefono.',

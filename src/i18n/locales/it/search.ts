@@ -9,7 +9,7 @@ export default {
     noneTitle: 'Nessun indirizzo trovato',
     noneMessage: 'Controlla come l’hai scritto o prova solo con il nome della via.',
     offlineTitle: 'Sei offline',
-    remove: 'Togli l’indirizzo dalla mappa',
+    remove: 'Rimuovi l’indirizzo dalla mappa',
   },
   objects: {
     open: 'Elenco oggetti',

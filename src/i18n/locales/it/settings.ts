@@ -13,7 +13,7 @@ export default {
   noOfflineDataHint: 'Scarica un progetto per lavorare senza connessione.',
   storageBreakdown: 'Mappa {{map}} · foto {{photos}} · oggetti {{objects}}',
   changeMapDetail: 'Cambia dettaglio mappa',
-  freePhotos: 'Libera le foto inviate ({{size}})',
+  freePhotos: 'Libera lo spazio delle foto ({{size}})',
   photosFreed: 'Spazio liberato. Le foto si riscaricano quando le apri.',
   removeOfflineData: 'Rimuovi dati offline',
   removalBlocked_one: 'Prima di rimuovere, sincronizza 1 modifica.',

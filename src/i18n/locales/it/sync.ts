@@ -4,6 +4,8 @@ export default {
   title: 'Sincronizzazione',
   waitingCount_one: '1 modifica da inviare',
   waitingCount_other: '{{count, number}} modifiche da inviare',
+  changeCount_one: '1 modifica',
+  changeCount_other: '{{count, number}} modifiche',
   nothingWaiting: 'Nessuna modifica da inviare',
   nothingWaitingHint: 'Tutto il tuo lavoro è sul server.',
   headline: {
@@ -33,7 +35,7 @@ export default {
     appClosed: 'L’app si è chiusa durante l’invio. Non è andato perso nulla: sincronizza di nuovo.',
   },
   syncNow: 'Sincronizza ora',
-  retryFailed: 'Riprova gli errori',
+  retryFailed: 'Riprova gli invii falliti',
   stop: 'Interrompi',
   skipPhotos: 'Rimanda le foto',
   stepNumber: 'Fase {{number}} di {{stepCount}}',
@@ -71,7 +73,7 @@ export default {
   discard: 'Scarta la mia modifica',
   discardTitle: 'Scartare questa modifica?',
   discardConfirm: 'Scarta',
-  keepChange: 'Mantienila',
+  keepChange: 'Tieni la modifica',
   discardMessage: {
     create: '{{title}} esiste solo su questo telefono. Viene eliminato per sempre, con foto e collegamenti.',
     update: '{{title}} torna alla versione del server. Le tue modifiche vanno perse.',

@@ -3,7 +3,7 @@ import type en from '../en/tools';
 export default {
   title: 'Strumenti',
   measure: 'Misura',
-  measureHint: 'Lunghezze e aree, senza salvare',
+  measureHint: 'Lunghezze e superfici',
   guidance: {
     stop: 'Termina la guida',
     waiting: 'In attesa del GPS…',

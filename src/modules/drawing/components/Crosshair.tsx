@@ -17,7 +17,6 @@ const TICKS_PATH = 'M30 4V21M30 39V56M4 30H21M39 30H56';
 export default function Crosshair(props: DrawingViewProps) {
   const { t } = useTranslation();
   const snapTarget = useCrosshairSnapTarget(props);
-  const color = snapTarget ? colors.snap : colors.text;
   // Sliding along an edge changes the position continuously, and should tick only once.
   const snapKey = snapTarget?.kind === 'vertex' ? String(snapTarget.position) : snapTarget?.kind;
 
@@ -28,9 +27,9 @@ export default function Crosshair(props: DrawingViewProps) {
   return (
     <View testID="crosshair" style={styles.frame}>
       <Svg width={SIZE} height={SIZE} fill="none" strokeLinecap="round">
-        <Reticle color={colors.card} strokeWidth={5} hasRing={!snapTarget} />
-        <Reticle color={color} strokeWidth={2} hasRing={!snapTarget} />
-        <Circle cx={SIZE / 2} cy={SIZE / 2} r={2} fill={color} stroke={colors.card} />
+        <Reticle color={colors.card} strokeWidth={5.5} hasRing={!snapTarget} />
+        <Reticle color={colors.text} strokeWidth={2.5} hasRing={!snapTarget} />
+        <Circle cx={SIZE / 2} cy={SIZE / 2} r={2} fill={colors.text} stroke={colors.card} />
       </Svg>
       {snapTarget && (
         <View style={styles.label}>

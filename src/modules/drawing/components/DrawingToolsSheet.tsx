@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../../config/theme';
 import { useAppStore } from '../../../store/hooks';
 import { Divider, IconAvatar, ListRow, SheetFrame, SwitchRow, type IconName } from '../../common/components';
 import { AVERAGED_FIX_COUNT } from '../rules/gpsVertices';
@@ -28,13 +30,14 @@ export default function DrawingToolsSheet({ controller, session, onClose }: Draw
   return (
     <SheetFrame title={t('drawing.tools.title')} onClose={onClose}>
       {tools.map((tool) => (
-        <ListRow
-          key={tool}
-          leading={<IconAvatar icon={TOOL_ICONS[tool]} />}
-          title={t(`drawing.tools.${tool}`)}
-          subtitle={t(`drawing.toolHints.${tool}`)}
-          onPress={() => handleToolPress(tool)}
-        />
+        <View key={tool} style={styles.tool}>
+          <ListRow
+            leading={<IconAvatar icon={TOOL_ICONS[tool]} />}
+            title={t(`drawing.tools.${tool}`)}
+            subtitle={t(`drawing.toolHints.${tool}`)}
+            onPress={() => handleToolPress(tool)}
+          />
+        </View>
       ))}
       {tools.length > 0 && <Divider />}
       <SwitchRow
@@ -54,3 +57,7 @@ export default function DrawingToolsSheet({ controller, session, onClose }: Draw
     </SheetFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  tool: { paddingVertical: spacing.xs },
+});

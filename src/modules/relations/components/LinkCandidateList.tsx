@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { colors, radius, spacing } from '../../../config/theme';
 import type { FeatureObject, Layer } from '../../../types/domain';
-import { Badge, Icon, Touchable } from '../../common/components';
+import { Badge, RadioIcon, Touchable } from '../../common/components';
 import { useFormat } from '../../common/hooks/useFormat';
 import ObjectRow from '../../objects/components/ObjectRow';
 
@@ -33,12 +33,6 @@ export default function LinkCandidateList({
     <ScrollView role="radiogroup" contentContainerStyle={styles.list}>
       {candidates.map((candidate) => {
         const isSelected = candidate.localId === selectedId;
-        const radioIcon = (
-          <Icon
-            name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-            color={isSelected ? colors.accent : colors.inputBorder}
-          />
-        );
         return (
           <Touchable
             key={candidate.localId}
@@ -50,12 +44,14 @@ export default function LinkCandidateList({
             <ObjectRow
               layer={candidate.layer}
               attributes={candidate.attributes}
-              detail={t('relations.picker.distance', { distance: format.formatLength(candidate.distanceMeters) })}
+              detail={t('relations.picker.distance', {
+                distance: format.formatLength(Math.round(candidate.distanceMeters)),
+              })}
               trailing={
                 linkedObjectIds.includes(candidate.localId) ? (
                   <Badge tone="neutral" icon="link" label={t('relations.linked')} />
                 ) : (
-                  radioIcon
+                  <RadioIcon isSelected={isSelected} />
                 )
               }
             />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing, tones, TOUCH_TARGET } from '../../../config/theme';
 import type { ConflictSide } from '../../../types/domain';
-import { AppText, Badge, Card, Icon, Touchable } from '../../common/components';
+import { AppText, Badge, Card, RadioIcon, Touchable } from '../../common/components';
 
 const SIDES: ConflictSide[] = ['mine', 'server'];
 
@@ -43,7 +43,7 @@ export default function ConflictChoiceCard({
 
     if (selectedSide === null)
       return (
-        <View key={side} style={styles.side}>
+        <View key={side} style={[styles.side, styles.readOnlySide]}>
           {texts}
         </View>
       );
@@ -56,11 +56,7 @@ export default function ConflictChoiceCard({
         onPress={() => onSelect(side)}
         style={[styles.side, isSelected && styles.selectedSide]}
       >
-        <Icon
-          name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-          size={20}
-          color={isSelected ? colors.accent : colors.textSecondary}
-        />
+        <RadioIcon isSelected={isSelected} size={20} />
         {texts}
       </Touchable>
     );
@@ -97,6 +93,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.border,
   },
+  readOnlySide: { borderColor: colors.control, backgroundColor: colors.control },
   selectedSide: { borderColor: colors.accent, backgroundColor: tones.info.background },
   texts: { flex: 1 },
 });

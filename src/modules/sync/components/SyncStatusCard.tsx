@@ -34,10 +34,12 @@ export default function SyncStatusCard({ counts }: SyncStatusCardProps) {
   const syncControl = { disabled: !isOnline, disabledHint: t('common.needsConnection'), style: styles.action };
 
   function describeRun({ finishedAt, startedAt, sent, failed, conflicts }: SyncRun): string {
-    const totals = [t('sync.sentCount', { count: sent })];
+    const totals: string[] = [];
+    if (sent > 0) totals.push(t('sync.sentCount', { count: sent }));
     if (failed > 0) totals.push(t('sync.failedCount', { count: failed }));
     if (conflicts > 0) totals.push(t('sync.conflictCount', { count: conflicts }));
-    return `${t('sync.lastRun', { time: format.formatDateTime(finishedAt ?? startedAt) })}\n${totals.join(', ')}`;
+    const timeText = t('sync.lastRun', { time: format.formatDateTime(finishedAt ?? startedAt) });
+    return totals.length > 0 ? `${timeText}\n${totals.join(', ')}` : timeText;
   }
 
   if (progress) return <SyncProgressPanel progress={progress} />;

@@ -16,7 +16,7 @@ export default function PendingListScreen({ navigation }: RootScreenProps<'Pendi
   return (
     <Screen
       title={t('sync.pendingList')}
-      subtitle={items?.length ? t('sync.waitingCount', { count: items.length }) : undefined}
+      subtitle={items?.length ? t('sync.changeCount', { count: items.length }) : undefined}
       onBack={navigation.goBack}
       isScrollable={false}
     >

@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildServerObject, PROJECT_ID } from '../../../../tests/support/apiBuilders';
-import { buildPosition } from '../../../../tests/support/drawingBuilders';
-import { emitFix, moveCamera, pressButton, tapMap } from '../../../../tests/support/drawingScreen';
+import { emitFix, moveCamera } from '../../../../tests/support/drawingScreen';
+import { buildLine, buildPosition } from '../../../../tests/support/geometryBuilders';
 import { createTestApp } from '../../../../tests/support/renderScreen';
+import { pressButton, tapMap } from '../../../../tests/support/userActions';
 import { MAX_HANDLE_COUNT } from '../../drawing/rules/vertexHandles';
-
-function buildLine(...offsets) {
-  return { type: 'LineString', coordinates: offsets.map((offset) => buildPosition(...offset)) };
-}
 
 const PIPE = buildLine([0, 0], [60, 0], [60, 60]);
 
@@ -85,7 +82,7 @@ test('a GPS point moved by hand loses its accuracy', async () => {
 test('discarding the changes returns to the form without a geometry', async () => {
   const app = await renderEditor('pipes', PIPE);
   await tapMap([60, 0], [90, -20]);
-  await pressButton('Close geometry editing');
+  await pressButton('Close shape editing');
 
   await pressButton('Discard');
 

@@ -2,12 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
-import { SheetFrame } from '../../../common/components';
+import { OptionRow, SheetFrame } from '../../../common/components';
 import { useFormat } from '../../../common/hooks/useFormat';
 import { listChoiceOptions, type ChoiceOption } from '../../utils/choiceOptions';
 import { formatAttributeValue } from '../../utils/formatAttributeValue';
 import ClearButton from './ClearButton';
-import OptionRow from './OptionRow';
 import OptionSearch from './OptionSearch';
 import SelectBox from './SelectBox';
 import type { FieldControlProps } from './types';

@@ -31,7 +31,12 @@ export default function OptionSearch({ title, options, renderOption, onClose }: 
           getKey={(option) => option.value}
           renderItem={renderOption}
           emptyState={
-            <EmptyState icon="search-off" title={t('form.noOptions.title')} message={t('form.noOptions.message')} />
+            <EmptyState
+              icon="search-off"
+              tone="neutral"
+              title={t('form.noOptions.title')}
+              message={t('form.noOptions.message')}
+            />
           }
         />
       </Screen>

@@ -41,7 +41,7 @@ export default function FormFooter(props: FormFooterProps) {
             label={t('form.saveAndAddAnother')}
             isBusy={activeAction === 'saveAndAddAnother'}
             onPress={() => onSave('saveAndAddAnother')}
-            style={styles.wideButton}
+            style={styles.addAnotherButton}
           />
         ) : (
           <Button variant="neutral" label={t('common.cancel')} onPress={onCancel} style={styles.narrowButton} />
@@ -51,7 +51,7 @@ export default function FormFooter(props: FormFooterProps) {
           label={t('form.save')}
           isBusy={activeAction === 'save'}
           onPress={() => onSave('save')}
-          style={canAddAnother ? styles.narrowButton : styles.wideButton}
+          style={canAddAnother ? styles.saveButton : styles.wideButton}
         />
       </View>
     </>
@@ -60,6 +60,8 @@ export default function FormFooter(props: FormFooterProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  addAnotherButton: { flexGrow: 1, flexShrink: 1 },
+  saveButton: { flexGrow: 3 },
   narrowButton: { flex: 1 },
   wideButton: { flex: 2 },
 });

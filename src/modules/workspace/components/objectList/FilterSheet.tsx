@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../../../config/theme';
-import { Icon, ListRow, SheetFrame, Touchable } from '../../../common/components';
+import { spacing } from '../../../../config/theme';
+import { OptionRow, SheetFrame } from '../../../common/components';
 import type { FilterMenu } from '../../utils/filterMenus';
 import type { ListFilter } from '../../utils/listFilter';
 
@@ -22,27 +22,15 @@ export default function FilterSheet({ menu, onChoose, onClose }: FilterSheetProp
 
   return (
     <SheetFrame title={menu.title} onClose={onClose}>
-      <View role="radiogroup">
+      <View role="radiogroup" style={styles.options}>
         {options.map(({ label, isSelected, filter }, index) => (
-          <Touchable
-            key={index}
-            role="radio"
-            aria-label={label}
-            aria-checked={isSelected}
-            onPress={() => onChoose(filter)}
-          >
-            <ListRow
-              title={label}
-              leading={
-                <Icon
-                  name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-                  color={isSelected ? colors.accent : colors.inputBorder}
-                />
-              }
-            />
-          </Touchable>
+          <OptionRow key={index} label={label} isSelected={isSelected} onPress={() => onChoose(filter)} />
         ))}
       </View>
     </SheetFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+});

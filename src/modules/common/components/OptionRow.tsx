@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, INPUT_HEIGHT, radius, spacing } from '../../../../config/theme';
-import { AppText, Icon, Touchable } from '../../../common/components';
+import { colors, INPUT_HEIGHT, radius, spacing } from '../../../config/theme';
+import AppText from './AppText';
+import RadioIcon from './RadioIcon';
+import Touchable from './Touchable';
 
 interface OptionRowProps {
   label: string;
@@ -18,10 +20,7 @@ export default function OptionRow({ label, isSelected, onPress }: OptionRowProps
       onPress={onPress}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <Icon
-        name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-        color={isSelected ? colors.accent : colors.inputBorder}
-      />
+      <RadioIcon isSelected={isSelected} />
       <AppText variant={isSelected ? 'bodyStrong' : 'body'} style={styles.label}>
         {label}
       </AppText>
