@@ -30,6 +30,18 @@ export function getGpsFixRejection(
   return null;
 }
 
+/**
+ * Returns whether `fix` is an old position, which the system can report when a watch starts. A wrong device clock
+ * makes every fix look old, so a fix that is newer than `previousFix` and has the same delay counts as current.
+ */
+export function isCachedFix(fix: ReceivedGpsFix, previousFix: ReceivedGpsFix | null): boolean {
+  const delayMs = fix.receivedAtMs - fix.measuredAtMs;
+  if (delayMs <= MAX_FIX_AGE_MS) return false;
+  if (!previousFix || fix.measuredAtMs <= previousFix.measuredAtMs) return true;
+  const previousDelayMs = previousFix.receivedAtMs - previousFix.measuredAtMs;
+  return Math.abs(delayMs - previousDelayMs) > MAX_FIX_AGE_MS;
+}
+
 /** Returns the current fix if it can be used as a vertex, or else the problem to tell the user. */
 export function getGpsReading({ gpsFix, gpsAvailability, settings }: GpsState, nowMs: number): GpsReading {
   if (gpsAvailability && gpsAvailability !== 'available') return { fix: null, problem: { code: gpsAvailability } };

@@ -51,13 +51,18 @@ export function useDrawingNotice({ controller, session }: DrawingViewProps): Dra
     }
   };
 
+  const extentWarning: DrawingNotice | null =
+    hasDistantVertex && session.purpose !== 'measure'
+      ? { tone: 'warning', icon: 'wrong-location', message: t('drawing.notices.outsideExtent') }
+      : null;
+
   if (controller.rejection) return describeRejection(controller.rejection);
-  if (tool === 'record') return { tone: 'success', icon: 'directions-walk', message: t('drawing.notices.recording') };
+  if (tool === 'record') {
+    return extentWarning ?? { tone: 'success', icon: 'directions-walk', message: t('drawing.notices.recording') };
+  }
   if (session.isRecovered) return { tone: 'info', icon: 'restore', message: t('drawing.notices.trackRecovered') };
   if (hasCrossingEdges) return describeRejection({ code: 'selfIntersection' });
-  if (hasDistantVertex && session.purpose !== 'measure') {
-    return { tone: 'warning', icon: 'wrong-location', message: t('drawing.notices.outsideExtent') };
-  }
+  if (extentWarning) return extentWarning;
   if (tool !== 'edit') return null;
   const message = selectedVertex ? t('drawing.notices.moveVertex') : t('drawing.notices.selectVertex');
   return { tone: 'info', icon: 'touch-app', message };

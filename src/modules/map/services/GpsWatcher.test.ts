@@ -2,7 +2,7 @@ import { GpsWatcher } from './GpsWatcher';
 
 const FIX = { longitude: 11.1, latitude: 46.05, accuracyMeters: 3, measuredAtMs: 0 };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ now: FIX.measuredAtMs }));
 afterEach(() => jest.useRealTimers());
 
 function startWatcher(availability = 'available') {
@@ -31,6 +31,37 @@ test('reports a fix with its time of receipt', async () => {
   getWatch().onFix(FIX);
 
   expect(state).toEqual({ availability: 'available', fix: { ...FIX, receivedAtMs: Date.now() } });
+});
+
+test('drops a fix that was measured a minute before it arrived', async () => {
+  const { state, getWatch } = startWatcher();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  getWatch().onFix(FIX);
+
+  expect(state.fix).toBeNull();
+});
+
+test('drops an old fix that the system repeats', async () => {
+  const { state, getWatch } = startWatcher();
+  await jest.advanceTimersByTimeAsync(60_000);
+  getWatch().onFix(FIX);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  getWatch().onFix(FIX);
+
+  expect(state.fix).toBeNull();
+});
+
+test('reports fixes from the second one on while the device clock is a minute ahead', async () => {
+  const { state, getWatch } = startWatcher();
+  await jest.advanceTimersByTimeAsync(60_000);
+  getWatch().onFix(FIX);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  getWatch().onFix({ ...FIX, measuredAtMs: 1000 });
+
+  expect(state.fix).toMatchObject({ measuredAtMs: 1000 });
 });
 
 test('starts watching once location is turned on', async () => {

@@ -1,5 +1,5 @@
 import type { GpsFix, LocationAvailability, LocationSource, Unsubscribe } from '../../../platform/types';
-import type { ReceivedGpsFix } from '../../../utils/gpsFixValidation';
+import { isCachedFix, type ReceivedGpsFix } from '../../../utils/gpsFixValidation';
 
 const CHECK_INTERVAL_MS = 2000;
 /** After this long without a fix the position is unknown again. */
@@ -18,6 +18,7 @@ export class GpsWatcher {
   private unsubscribe: Unsubscribe | null = null;
   private checkTimer: ReturnType<typeof setTimeout> | undefined;
   private lastFixAtMs = 0;
+  private previousFix: ReceivedGpsFix | null = null;
   private isStopped = false;
 
   constructor(
@@ -62,8 +63,12 @@ export class GpsWatcher {
 
   private handleFix(fix: GpsFix): void {
     if (this.isStopped) return;
-    this.lastFixAtMs = Date.now();
-    this.listener.onFix({ ...fix, receivedAtMs: this.lastFixAtMs });
+    const receivedFix = { ...fix, receivedAtMs: Date.now() };
+    const isCached = isCachedFix(receivedFix, this.previousFix);
+    this.previousFix = receivedFix;
+    if (isCached) return;
+    this.lastFixAtMs = receivedFix.receivedAtMs;
+    this.listener.onFix(receivedFix);
   }
 
   private endWatch(): void {

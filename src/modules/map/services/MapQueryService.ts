@@ -3,12 +3,12 @@ import type { Position } from 'geojson';
 import type { Database } from '../../../services/database';
 import { ANY_CHOICE, CLUSTER_LEVELS } from '../../../services/database/objectIndex/clusterSchema';
 import type { Layer } from '../../../types/domain';
-import { computeBounds, expandBounds } from '../../../utils/bounds';
+import { computeBounds, expandBounds, type Bounds } from '../../../utils/bounds';
 import { computeDestination, computeDistance } from '../../../utils/geodesy';
 import { computePlanarDistance } from '../../../utils/planarGeometry';
 import type { MapScene, NearbyObject, ObjectFilter, Viewport } from '../types';
-import { findNearestPosition, getGeometryCenter } from '../utils/geometryDistance';
-import { searchObjectRows, type ObjectSearch } from './objectSearch';
+import { findNearestPosition } from '../utils/geometryDistance';
+import { searchObjectRows, searchShapeRows, type ObjectSearch } from './objectSearch';
 import {
   buildBoundsCondition,
   buildFilterCondition,
@@ -31,6 +31,12 @@ const MAX_SCENE_MARKERS = 225;
 const SCENE_MARGIN_RATIO = 0.1;
 /** Bounds a tap's work on a zoomed-out map; it applies to points and to shapes separately. */
 const MAX_NEAR_CANDIDATES = 100;
+/** Bounds the work of a search. Further away, a line or polygon enters a page by the distance of its centre. */
+const MAX_SHAPE_SEARCH_RADIUS_METERS = 250;
+
+function computeBoundsAround(position: Position, radiusMeters: number): Bounds {
+  return computeBounds([45, 225].map((bearing) => computeDestination(position, bearing, radiusMeters * Math.SQRT2)));
+}
 
 /** The read side of the map and the object list. Costs follow the result, not the size of the project. */
 export class MapQueryService {
@@ -49,8 +55,7 @@ export class MapQueryService {
   /** Returns the objects within `radiusMeters`: points, then lines and polygons, each group nearest first. */
   async findObjectsNear(filter: ObjectFilter, position: Position, radiusMeters: number): Promise<NearbyObject[]> {
     const { pointFilter, shapeFilter } = splitFilter(filter);
-    const corners = [45, 225].map((bearing) => computeDestination(position, bearing, radiusMeters * Math.SQRT2));
-    const bounds = computeBounds(corners);
+    const bounds = computeBoundsAround(position, radiusMeters);
 
     const readNearObjects = async (source: SqlFragment): Promise<NearbyObject[]> => {
       const rows = await selectRows<SummaryRow>(
@@ -76,13 +81,29 @@ export class MapQueryService {
     ];
   }
 
-  /** Returns the objects that match the text, ignoring case and accents, with the nearest centre first. */
+  /** Returns the objects that match the text, ignoring case and accents, ordered by their nearest position. */
   async searchObjects(filter: ObjectFilter, search: ObjectSearch): Promise<NearbyObject[]> {
-    const rows = await searchObjectRows(this.database, filter, search);
-    return rows.map(toObjectSummary).map((object) => ({
-      ...object,
-      distanceMeters: computeDistance(search.origin, getGeometryCenter(object.geometry)),
-    }));
+    const { origin, limit } = search;
+    const toMatch = (row: SummaryRow) => {
+      const object = toObjectSummary(row);
+      const position = findNearestPosition(object.geometry, origin);
+      // Planar like the order of the index, so that a longer page keeps the order of a shorter one.
+      return { object, position, planarMeters: computePlanarDistance(origin, position) };
+    };
+    const matches = (await searchObjectRows(this.database, filter, search)).map(toMatch);
+
+    // The index ranks by centre, so a full page can lack a long line or a large polygon that passes close by.
+    if (matches.length === limit) {
+      const pageRadiusMeters = Math.max(...matches.map((match) => match.planarMeters));
+      const bounds = computeBoundsAround(origin, Math.min(pageRadiusMeters, MAX_SHAPE_SEARCH_RADIUS_METERS));
+      const shapeRows = await searchShapeRows(this.database, filter, search, bounds);
+      const listedIds = new Set(matches.map((match) => match.object.localId));
+      matches.push(...shapeRows.filter((row) => !listedIds.has(row.localId)).map(toMatch));
+    }
+    return matches
+      .sort((first, second) => first.planarMeters - second.planarMeters)
+      .slice(0, limit)
+      .map(({ object, position }) => ({ ...object, distanceMeters: computeDistance(origin, position) }));
   }
 
   /** Returns the number of objects by layer id. An empty layer has no entry. */

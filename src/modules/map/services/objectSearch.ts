@@ -1,14 +1,19 @@
 import type { Position } from 'geojson';
 
 import type { Database } from '../../../services/database';
+import type { Bounds } from '../../../utils/bounds';
+import { getCoordinatePair } from '../../../utils/positions';
 import type { ObjectFilter } from '../types';
 import { findNearestArea } from './nearestArea';
 import {
+  buildBoundsCondition,
   buildCellSource,
   buildFilterCondition,
+  buildShapeSource,
   buildSquaredDistance,
   buildUnsyncedSource,
   selectsOnlyUnsynced,
+  splitFilter,
   SUMMARY_COLUMNS,
   type SummaryRow,
 } from './objectSql';
@@ -56,4 +61,30 @@ export async function searchObjectRows(
     const isPageComplete = rows.length === limit && rows.every((row) => row.squaredDistance <= radius ** 2);
     if (isPageComplete || radius === Infinity) return rows;
   }
+}
+
+/** Returns up to `limit` matching lines and polygons whose bounding box meets `bounds`, nearest box first. */
+export async function searchShapeRows(
+  database: Database,
+  filter: ObjectFilter,
+  { text, origin, limit }: ObjectSearch,
+  bounds: Bounds,
+): Promise<SummaryRow[]> {
+  const { shapeFilter } = splitFilter(filter);
+  if (shapeFilter.layers.length === 0) return [];
+
+  const termConditions = parseSearchTerms(text, filter.layers).map(buildTermCondition);
+  const condition = joinConditions([buildFilterCondition(filter), buildBoundsCondition(bounds), ...termConditions]);
+  const [longitude, latitude] = getCoordinatePair(origin);
+  const boxDistance = buildSquaredDistance(
+    origin,
+    buildSql`max(o.min_longitude, min(o.max_longitude, ${longitude}))`,
+    buildSql`max(o.min_latitude, min(o.max_latitude, ${latitude}))`,
+  );
+  return selectRows<SummaryRow>(
+    database,
+    buildSql`
+      SELECT ${SUMMARY_COLUMNS} FROM ${buildShapeSource(shapeFilter, bounds)}
+      WHERE ${condition} ORDER BY ${boxDistance}, o.row_id LIMIT ${limit}`,
+  );
 }

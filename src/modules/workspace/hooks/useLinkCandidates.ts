@@ -1,11 +1,11 @@
-import type { Position } from 'geojson';
 import { useMemo } from 'react';
 
 import { useAccountQuery } from '../../../store/hooks';
-import type { Layer } from '../../../types/domain';
+import type { Geometry, Layer } from '../../../types/domain';
+import { computeBounds, getBoundsCenter, getOutline } from '../../../utils/bounds';
 import { computeDistance } from '../../../utils/geodesy';
 import type { ObjectFilter, ObjectSummary } from '../../map/types';
-import { findNearestPosition } from '../../map/utils/geometryDistance';
+import { computeGeometryDistance } from '../../map/utils/geometryDistance';
 import type { LinkCandidate } from '../../relations/components/LinkCandidateList';
 
 export const NEARBY_RADIUS_METERS = 200;
@@ -19,8 +19,8 @@ interface LinkCandidates {
   toCandidates: (objects: ObjectSummary[]) => LinkCandidate[];
 }
 
-/** Finds what the object `objectId` of `layer`, located at `origin`, may link to. */
-export function useLinkCandidates(layer: Layer, objectId: string, origin: Position): LinkCandidates {
+/** Finds what the object `objectId` of `layer`, located at `geometry`, may link to. */
+export function useLinkCandidates(layer: Layer, objectId: string, geometry: Geometry): LinkCandidates {
   const { data: layers } = useAccountQuery(['layers', layer.projectId], (services) =>
     services.layers.list(layer.projectId),
   );
@@ -28,27 +28,28 @@ export function useLinkCandidates(layer: Layer, objectId: string, origin: Positi
     () => ({ layers: (layers ?? []).filter(({ id, archived }) => !archived && layer.relationTargets.includes(id)) }),
     [layer, layers],
   );
-  const { data: nearbyObjects } = useAccountQuery(
-    ['linkCandidates', objectId, origin],
-    (services) => services.mapQueries.findObjectsNear(filter, origin, NEARBY_RADIUS_METERS),
-    { enabled: layers !== undefined },
-  );
 
   const toCandidates = (objects: ObjectSummary[]): LinkCandidate[] =>
     objects.flatMap((object) => {
       const targetLayer = filter.layers.find(({ id }) => id === object.layerId);
-      const distanceMeters = computeDistance(origin, findNearestPosition(object.geometry, origin));
+      const distanceMeters = computeGeometryDistance(geometry, object.geometry);
       return targetLayer ? [{ ...object, layer: targetLayer, distanceMeters }] : [];
     });
 
-  const nearbyCandidates =
-    nearbyObjects &&
-    toCandidates(
-      nearbyObjects
-        .filter(({ localId }) => localId !== objectId)
+  const { data: nearbyCandidates } = useAccountQuery(
+    ['linkCandidates', objectId, geometry],
+    async ({ mapQueries }) => {
+      const bounds = computeBounds(getOutline(geometry));
+      const center = getBoundsCenter(bounds);
+      const halfDiagonalMeters = computeDistance(center, [bounds[0], bounds[1]]);
+      const objects = await mapQueries.findObjectsNear(filter, center, halfDiagonalMeters + NEARBY_RADIUS_METERS);
+      return toCandidates(objects)
+        .filter(({ localId, distanceMeters }) => localId !== objectId && distanceMeters <= NEARBY_RADIUS_METERS)
         .sort((first, second) => first.distanceMeters - second.distanceMeters)
-        .slice(0, MAX_NEARBY_COUNT),
-    );
+        .slice(0, MAX_NEARBY_COUNT);
+    },
+    { enabled: layers !== undefined },
+  );
 
   return { filter, nearbyCandidates, toCandidates };
 }

@@ -28,12 +28,11 @@ interface LinkPickerProps {
 
 export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds, onPick, onCancel }: LinkPickerProps) {
   const { t } = useTranslation();
-  const camera = useRef<MapCamera>(null);
+  const cameraRef = useRef<MapCamera>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [tappedCandidates, setTappedCandidates] = useState<LinkCandidate[]>([]);
   const [selected, setSelected] = useState<LinkCandidate | null>(null);
-  const origin = getGeometryCenter(geometry);
-  const { filter, nearbyCandidates, toCandidates } = useLinkCandidates(layer, objectId, origin);
+  const { filter, nearbyCandidates, toCandidates } = useLinkCandidates(layer, objectId, geometry);
   const candidates = tappedCandidates.length > 0 ? tappedCandidates : nearbyCandidates;
   const instruction = tappedCandidates.length > 1 ? t('relations.picker.underTap') : t('relations.picker.instruction');
   const rejection = selected && getLinkRejection({ objectId, layer, linkedObjectIds }, selected);
@@ -47,7 +46,9 @@ export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds,
 
   const handleSelect = (candidate: LinkCandidate): void => {
     setSelected(candidate);
-    camera.current?.centerOn(findNearestPosition(candidate.geometry, viewport?.center ?? origin));
+    cameraRef.current?.centerOn(
+      findNearestPosition(candidate.geometry, viewport?.center ?? getGeometryCenter(geometry)),
+    );
   };
 
   return (
@@ -68,7 +69,7 @@ export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds,
     >
       <View style={styles.map}>
         <ProjectMap
-          ref={camera}
+          ref={cameraRef}
           projectId={layer.projectId}
           filter={filter}
           initialBounds={computeBounds(getOutline(geometry))}
@@ -83,7 +84,7 @@ export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds,
             projectId={layer.projectId}
             filter={filter}
             viewport={viewport}
-            onLocate={(position) => camera.current?.centerOn(position)}
+            onLocate={(position) => cameraRef.current?.centerOn(position)}
           />
         </View>
       </View>
