@@ -1,7 +1,7 @@
 """Exports layers to a file whose extension chooses the format."""
 
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass, field, replace
 from pathlib import Path
 from pkgutil import resolve_name
@@ -15,7 +15,7 @@ from caposaldo.core.errors import InputError
 from caposaldo.core.settings import StorageSettings, load_settings
 from caposaldo.exports.columns import build_unique_name
 from caposaldo.exports.relations import read_relation_table
-from caposaldo.exports.tables import ExportTable, read_layer_table
+from caposaldo.exports.tables import ExportTable, open_layer_table
 from caposaldo.objects.projection import Projection
 from caposaldo.projects.models import Layer
 
@@ -112,12 +112,12 @@ def export_objects(
     validate_request(layers, output_path, projection)
     suffix = output_path.suffix.lower()
     layer_keys = [layer.key for layer in layers]
-    tables = [read_layer_table(session, layer, projection) for layer in layers]
-    tables.append(read_relation_table(session, build_unique_name("relations", layer_keys), layers))
-    tables = track_progress(tables, report_progress)
 
     result = ExportResult()
-    with stage_output(output_path, result) as path:
+    with stage_output(output_path, result) as path, ExitStack() as stack:
+        tables = [stack.enter_context(open_layer_table(session, layer, projection)) for layer in layers]
+        tables.append(read_relation_table(session, build_unique_name("relations", layer_keys), layers))
+        tables = track_progress(tables, report_progress)
         if suffix in SINGLE_TABLE_SUFFIXES:
             load_writer(suffix)(path, tables[0], projection)
             load_writer(".csv")(path.with_suffix(".relations.csv"), tables[1], projection)

@@ -1,7 +1,8 @@
 """Reads what an export holds from the database, as streams of Arrow batches."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Generator, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing, contextmanager
 from dataclasses import dataclass
 from typing import Any
 
@@ -45,11 +46,13 @@ def build_select_expression(column: Column) -> sql.Composable:
             return sql.SQL("({})::date - date '1970-01-01'").format(column.expression)
         case "timestamp":
             return sql.SQL("floor(date_part('epoch', {}))::bigint").format(column.expression)
+        case "number":
+            return sql.SQL("({})::float8").format(column.expression)
         case _:
             return column.expression
 
 
-def stream_batches(session: Session, query: sql.Composed, schema: pa.Schema) -> Iterator[pa.RecordBatch]:
+def stream_batches(session: Session, query: sql.Composed, schema: pa.Schema) -> Generator[pa.RecordBatch]:
     with get_driver_connection(session).cursor(name="export", binary=True) as cursor, ThreadPoolExecutor(1) as executor:
         cursor.execute(query)
         # PostgreSQL prepares the next batch while the caller writes this one.
@@ -77,7 +80,9 @@ def project_batch(batch: pa.RecordBatch, projection: Projection) -> pa.RecordBat
     )
 
 
-def read_layer_table(session: Session, layer: Layer, projection: Projection) -> ExportTable:
+@contextmanager
+def open_layer_table(session: Session, layer: Layer, projection: Projection) -> Iterator[ExportTable]:
+    """Leaving the block closes the table's database cursor, which must not outlive the transaction."""
     keys = [field.key for field in layer.fields]
     columns = [Column(build_unique_name("id", keys), "text", sql.SQL("id::text")), *build_columns(layer.fields)]
     schema = pa.schema(
@@ -88,5 +93,6 @@ def read_layer_table(session: Session, layer: Layer, projection: Projection) -> 
     query = sql.SQL("SELECT {}, ST_AsBinary(geometry) FROM feature_object WHERE {}").format(
         sql.SQL(", ").join(map(build_select_expression, columns)), condition
     )
-    batches = (project_batch(batch, projection) for batch in stream_batches(session, query, schema))
-    return ExportTable(layer.key, schema, count_objects(session, condition), batches, layer.geometry_type)
+    with closing(stream_batches(session, query, schema)) as stored_batches:
+        batches = (project_batch(batch, projection) for batch in stored_batches)
+        yield ExportTable(layer.key, schema, count_objects(session, condition), batches, layer.geometry_type)

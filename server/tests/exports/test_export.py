@@ -7,7 +7,7 @@ import pytest
 from openpyxl import load_workbook
 
 from caposaldo.cli.main import run_command
-from caposaldo.core.database import create_session
+from caposaldo.core.database import create_session, get_driver_connection
 from caposaldo.core.errors import InputError
 from caposaldo.exports.service import begin_snapshot, export_objects
 from tests.support.api import build_image, create_id, create_object, delete_object, push_relation, upload_photo
@@ -167,6 +167,18 @@ def test_error_while_gdal_writes_keeps_its_type_and_leaves_no_file(engine, hydra
         export_objects(session, [hydrants], tmp_path / "export.gpkg", "EPSG:4326", fail_progress)
 
     assert list(tmp_path.iterdir()) == []
+
+
+def test_failed_export_closes_its_database_cursor(session, hydrants, operator_client, tmp_path):
+    create_object(operator_client, hydrants)
+
+    def fail_progress(*_):
+        raise InputError("interrupted")
+
+    with pytest.raises(InputError):
+        export_objects(session, [hydrants], tmp_path / "export.gpkg", "EPSG:4326", fail_progress)
+
+    assert get_driver_connection(session).execute("SELECT name FROM pg_cursors").fetchall() == []
 
 
 @pytest.mark.parametrize(
