@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlmodel import Session, col, select
 
 from caposaldo.api_keys.models import ApiKey, hash_api_key
+from caposaldo.core.database import get_driver_connection
 from caposaldo.core.errors import NotFoundError
 
 # The prefix lets secret scanners recognize a key, and keeps it from starting with "-" on a command line.
@@ -22,8 +23,8 @@ def create_api_key(session: Session, project_id: str, name: str = "") -> str:
 
 
 def is_api_key_valid(session: Session, project_id: str, key: str) -> bool:
-    key_project_id = session.exec(select(ApiKey.project_id).where(ApiKey.key_hash == hash_api_key(key))).first()
-    return key_project_id == project_id
+    statement = "SELECT project_id FROM api_key WHERE key_hash = %s"
+    return get_driver_connection(session).execute(statement, [hash_api_key(key)]).fetchone() == (project_id,)
 
 
 def list_api_keys(session: Session, project_id: str) -> Sequence[ApiKey]:

@@ -7,7 +7,7 @@ from caposaldo.core.database import get_current_time
 from caposaldo.core.errors import CodedError
 from caposaldo.core.rows import fetch_shared_row
 
-_USER_BY_ID = "SELECT to_json(app_user)::text FROM app_user WHERE id = %(user_id)s"
+USER_QUERY = "SELECT to_json(app_user)::text FROM app_user WHERE id = %(user_id)s"
 
 
 def authenticate_identity(session: Session, identity: GoogleIdentity) -> User:
@@ -27,7 +27,11 @@ def authenticate_identity(session: Session, identity: GoogleIdentity) -> User:
 
 
 def get_licensed_user(session: Session, claims: SessionClaims) -> User:
-    user = fetch_shared_row(session, User, _USER_BY_ID, {"user_id": claims.user_id})
+    return require_licensed_user(fetch_shared_row(session, User, USER_QUERY, {"user_id": claims.user_id}), claims)
+
+
+def require_licensed_user(user: User | None, claims: SessionClaims) -> User:
+    """Check the result of USER_QUERY against the session token."""
     if user is None:
         raise CodedError("licence", cause="the account is unknown", email=None, userId=str(claims.user_id))
     _require_licence(user)

@@ -17,12 +17,14 @@ ModelT = TypeVar("ModelT", bound=SQLModel)
 def fetch_shared_row(
     session: Session, model: type[ModelT], statement: str, parameters: Mapping[str, object]
 ) -> ModelT | None:
-    """Return the row that `statement` selects as JSON text, at a third of the ORM's cost.
-
-    Requests share the instance: do not change it or add it to a session.
-    """
+    """Return the row that `statement` selects as JSON text, without the cost of the ORM."""
     row = get_driver_connection(session).execute(statement, parameters).fetchone()
-    return None if row is None else cast(ModelT, _parse_row(model, row[0]))
+    return None if row is None else parse_shared_row(model, row[0])
+
+
+def parse_shared_row(model: type[ModelT], document: str | None) -> ModelT | None:
+    """Requests share the returned instance: do not change it or add it to a session."""
+    return None if document is None else cast(ModelT, _parse_row(model, document))
 
 
 @lru_cache(maxsize=PARSED_ROW_CACHE_SIZE)

@@ -10,7 +10,7 @@ from caposaldo.projects.fields import FieldDefinition, FieldType
 
 ColumnType = FieldType | Literal["timestamp"]
 
-SQL_TYPES: dict[FieldType, str] = {"number": "float8", "integer": "bigint", "boolean": "boolean"}
+SQL_TYPES: dict[FieldType, str] = {"number": "numeric", "integer": "bigint", "boolean": "boolean"}
 SYSTEM_COLUMNS: dict[str, tuple[ColumnType, str]] = {
     "version": ("integer", "version"),
     "created_by": ("text", "created_by_name"),
@@ -18,7 +18,7 @@ SYSTEM_COLUMNS: dict[str, tuple[ColumnType, str]] = {
     "updated_by": ("text", "updated_by_name"),
     "updated_at": ("timestamp", "updated_at"),
     "placed_by_gps": ("boolean", "gps_accuracy_meters IS NOT NULL"),
-    "gps_accuracy_m": ("number", "gps_accuracy_meters"),
+    "gps_accuracy_m": ("number", "gps_accuracy_meters::text::numeric"),
     "photo_count": ("integer", "cardinality(attachment_ids)"),
 }
 
@@ -28,7 +28,7 @@ class Column:
     name: str
     type: ColumnType
     expression: sql.Composable
-    """SQL over one row of feature_object. A date is YYYY-MM-DD text."""
+    """SQL over one row of feature_object. A date is YYYY-MM-DD text, and a number is numeric."""
 
 
 def build_unique_name(name: str, taken_names: Iterable[str]) -> str:

@@ -49,7 +49,7 @@ def build_property_columns(layer: Layer) -> list[Column]:
 
 def build_property(column: Column) -> sql.Composed:
     # QGIS takes a column's type from the first features. Writing 3 as 3.0 keeps it from choosing integer.
-    template = sql.SQL("({})::text::numeric + 0.0 AS {}" if column.type == "number" else "{} AS {}")
+    template = sql.SQL("{} + 0.0 AS {}" if column.type == "number" else "{} AS {}")
     return template.format(column.expression, sql.Identifier(column.name))
 
 

@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from caposaldo.auth.dependencies import CurrentClaims, CurrentUser
-from caposaldo.auth.service import get_licensed_user
 from caposaldo.core.database import get_current_time
 from caposaldo.core.dependencies import SessionDep
 from caposaldo.core.errors import CodedError
@@ -28,8 +27,8 @@ CONFLICT_RESPONSE: dict[int | str, dict[str, Any]] = {409: {"model": ConflictBod
 @router.post("/sync/objects", response_model=ObjectWriteResponse, responses=CONFLICT_RESPONSE)
 def push_object(body: ObjectWriteRequest, claims: CurrentClaims, session: SessionDep, force: bool = False) -> Response:
     """Creates or updates one object. With `force` it also restores a deleted one; `baseVersion` must still match."""
-    # This is the busiest route, and CurrentUser would cost it a second thread switch.
-    response = apply_write(session, get_licensed_user(session, claims), body, force)
+    # This is the busiest route, and CurrentUser would cost it a second thread switch and a second query.
+    response = apply_write(session, claims, body, force)
     return Response(response.body, response.status_code, media_type="application/json")
 
 

@@ -6,6 +6,7 @@ from sqlmodel import Session
 
 from caposaldo.attachments.service import find_missing_attachment_ids
 from caposaldo.auth.models import User
+from caposaldo.auth.tokens import SessionClaims
 from caposaldo.core.errors import CodedError
 from caposaldo.core.limits import MAX_ATTACHMENTS_PER_OBJECT
 from caposaldo.objects.access import find_granted_object
@@ -14,15 +15,15 @@ from caposaldo.objects.models import FeatureObject
 from caposaldo.objects.reading import read_server_object
 from caposaldo.objects.validation import find_object_errors
 from caposaldo.objects.writing import ObjectWrite, build_object_write
-from caposaldo.projects.access import get_granted_layer
+from caposaldo.projects.access import authorize_layer
 from caposaldo.projects.models import Layer
 from caposaldo.sync.operations import Decision, ObjectState, Operation, StoredResponse, run_operation
 from caposaldo.sync.schemas import ConflictBody, ObjectWriteRequest, ObjectWriteResponse
 
 
-def apply_write(session: Session, user: User, request: ObjectWriteRequest, force: bool) -> StoredResponse:
+def apply_write(session: Session, claims: SessionClaims, request: ObjectWriteRequest, force: bool) -> StoredResponse:
     """Create or update an object, and commit. `force` allows replacing a tombstone, never a newer version."""
-    layer = get_granted_layer(session, user, request.project_id, request.layer_id)
+    user, layer = authorize_layer(session, claims, request.project_id, request.layer_id)
     operation = Operation(request.operation_id, user, layer, request.local_id)
 
     def decide_write(state: ObjectState | None) -> Decision:

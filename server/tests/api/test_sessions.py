@@ -81,6 +81,15 @@ def test_expired_token_returns_401(client, operator, settings, monkeypatch):
     assert list_projects(client, token).status_code == 401
 
 
+def test_token_that_expires_after_its_first_use_returns_401(client, operator, settings, monkeypatch):
+    token = tokens.create_session_token(operator, settings.session_secret)
+    list_projects(client, token).raise_for_status()
+
+    monkeypatch.setattr(tokens, "get_current_time", lambda: get_current_time() + tokens.SESSION_LIFETIME)
+
+    assert list_projects(client, token).status_code == 401
+
+
 def test_token_of_an_earlier_owner_of_the_address_returns_401(client, operator, session):
     token = sign_in(client, operator.email).json()["token"]
     session.refresh(operator)
