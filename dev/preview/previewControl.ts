@@ -1,9 +1,8 @@
+import type { CoordinatePair } from '../../src/utils/positions';
 import { type DeviceState, useDeviceState } from './device/deviceState';
 import { waitForIdleStorage } from './device/storageActivity';
 import { getPointAt } from './map/camera';
 import { getTopmostMap } from './map/mountedMaps';
-
-type Position = [longitude: number, latitude: number];
 
 /** Lets the control panel and the browser tests operate the simulated phone. */
 export const previewControl = {
@@ -13,14 +12,14 @@ export const previewControl = {
     useDeviceState.setState(state);
   },
 
-  getCamera(): { center: Position; zoom: number } {
+  getCamera(): { center: CoordinatePair; zoom: number } {
     const map = getTopmostMap();
     const { lng, lat } = map.getCenter();
     return { center: [lng, lat], zoom: map.getZoom() };
   },
 
   /** Resolves when the camera has arrived. */
-  setCamera([longitude, latitude]: Position, zoom?: number): Promise<void> {
+  setCamera([longitude, latitude]: CoordinatePair, zoom?: number): Promise<void> {
     const map = getTopmostMap();
     return new Promise((resolve) => {
       // The move can end inside the call, so the listener comes first.
@@ -29,7 +28,7 @@ export const previewControl = {
   },
 
   /** Returns the window coordinates of a position, and whether a tap there would reach the map. */
-  getPixel([longitude, latitude]: Position): { x: number; y: number; isTappable: boolean } {
+  getPixel([longitude, latitude]: CoordinatePair): { x: number; y: number; isTappable: boolean } {
     const map = getTopmostMap();
     const container = map.getContainer();
     const { left, top } = container.getBoundingClientRect();

@@ -4,8 +4,6 @@ import type { Language } from '../types/domain';
 import en from './locales/en';
 import it from './locales/it';
 
-export type { Language };
-
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };

@@ -67,7 +67,7 @@ export interface GpsFix {
   latitude: number;
   /** Zero or negative when the system does not know the accuracy. */
   accuracyMeters: number;
-  /** Device clock time of the measurement. */
+  /** The receiver's time of the measurement, which can disagree with a wrong device clock. */
   measuredAtMs: number;
 }
 
@@ -105,7 +105,7 @@ export interface DatePickerProps {
   onCancel: () => void;
 }
 
-export type MapViewHandle = Pick<MapView, 'animateToRegion' | 'fitToCoordinates'>;
+export type MapViewHandle = Pick<MapView, 'animateToRegion'>;
 
 export interface MapPrimitives {
   MapView: ComponentType<MapViewProps & RefAttributes<MapViewHandle>>;

@@ -6,7 +6,7 @@ import { BYTES_PER_MEGABYTE } from '../config/limits';
 import type { Language } from '../types/domain';
 
 const SQUARE_METERS_PER_HECTARE = 10_000;
-const METERS_PER_KILOMETER = 1000;
+export const METERS_PER_KILOMETER = 1000;
 const MEGABYTES_PER_GIGABYTE = 1000;
 const MAX_FRACTION_DIGITS = 10;
 const COORDINATE_FRACTION_DIGITS = 5;

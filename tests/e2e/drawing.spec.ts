@@ -2,7 +2,7 @@ import { finishDrawing, getReadout, startDrawing, tapVertices } from '../support
 import { expect, test } from '../support/browser/e2eTest';
 import { downloadProject, openProject, signInAndOpenProject } from '../support/browser/projectFlows';
 import { openTab } from '../support/browser/syncFlows';
-import { buildPosition } from '../support/drawingBuilders';
+import { buildPosition } from '../support/geometryBuilders';
 
 const ZOOM = 17;
 

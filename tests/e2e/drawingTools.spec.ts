@@ -15,7 +15,7 @@ import { getTextField, openEditForm, saveForm, takePhoto } from '../support/brow
 import { signInAndOpenProject } from '../support/browser/projectFlows';
 import { DEMO_EMAILS } from '../support/browser/screenshotTest';
 import { openSyncTab, syncNow } from '../support/browser/syncFlows';
-import { buildPosition } from '../support/drawingBuilders';
+import { buildPosition } from '../support/geometryBuilders';
 import { callOfficeRoute, queryDatabase } from '../support/server/testServer';
 
 const ZOOM = 18;

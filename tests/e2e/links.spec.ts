@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser/e2eTest';
 import { getObjectSheet, linkNearbyObject, openEditForm, saveForm } from '../support/browser/formFlows';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
-import { buildPosition } from '../support/drawingBuilders';
+import { buildPosition } from '../support/geometryBuilders';
 import { TEST_CENTER } from '../support/server/testLayers';
 
 const OTHER_POSITION = buildPosition(30, 0);

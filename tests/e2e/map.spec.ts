@@ -4,9 +4,9 @@ import { getObjectSheet, getTextField, saveForm } from '../support/browser/formF
 import { searchAddress, toggleLayer, waitForGpsStatus } from '../support/browser/mapFlows';
 import { downloadProject, openProject, signInAndOpenProject } from '../support/browser/projectFlows';
 import { closeProject } from '../support/browser/syncFlows';
-import { buildLine, buildPoint, buildPolygon, getPosition, listGridOffsets } from '../support/mapGeometry';
+import { buildLine, buildPoint, buildPolygon, buildPosition, listGridOffsets } from '../support/geometryBuilders';
 
-const HYDRANT_POSITION = getPosition([40, 60]);
+const HYDRANT_POSITION = buildPosition(40, 60);
 
 function openMap(phone, project, zoomMax = undefined) {
   return signInAndOpenProject(phone, project.operator.email, project.name, zoomMax);
@@ -49,10 +49,10 @@ test('enlarges tiles past the downloaded zoom, and shows the grid only outside t
 }) => {
   await openMap(phone, project, 16);
 
-  await phone.setCamera(getPosition([0, 0]), 19);
+  await phone.setCamera(buildPosition(0, 0), 19);
   await expect.poll(() => getCenterTileId(page)).toBe('stored-tile');
 
-  await phone.setCamera(getPosition([30_000, 0]), 19);
+  await phone.setCamera(buildPosition(30_000, 0), 19);
   await expect.poll(() => getCenterTileId(page)).toBe('grid-tile');
 });
 
@@ -66,7 +66,7 @@ test('adds by tap while location is off, and finds the position once it is on', 
   await saveForm(phone);
   await expect(page.getByTestId('pending-badge')).toBeVisible();
 
-  await phone.setGpsFix(getPosition([0, 0]));
+  await phone.setGpsFix(buildPosition(0, 0));
   await waitForGpsStatus(phone, 'good');
   await expect(page.getByTestId('position-marker')).toBeVisible();
 });
@@ -85,10 +85,10 @@ test('opens a cluster into its points', async ({ phone, page, project }) => {
   const hydrants = listGridOffsets(3, 4).map((offset) => ({ geometry: buildPoint(offset), attributes: { code: 'H' } }));
   await project.addObjects('hydrants', hydrants);
   await openMap(phone, project);
-  await phone.setCamera(getPosition([0, 0]), 16);
+  await phone.setCamera(buildPosition(0, 0), 16);
   await expect(page.getByTestId('cluster-marker')).toHaveCount(1);
 
-  await phone.tapCoordinate(getPosition([0, 0]));
+  await phone.tapCoordinate(buildPosition(0, 0));
 
   await expect(page.getByTestId('object-marker')).toHaveCount(9);
 });
@@ -106,7 +106,7 @@ test('asks which of several objects under a tap to open', async ({ phone, page, 
 });
 
 test('shows a found address on the map', async ({ phone, page, project }) => {
-  const [longitude, latitude] = getPosition([-70, 90]);
+  const [longitude, latitude] = buildPosition(-70, 90);
   await project.addAddresses([{ street: 'Piazza dell’Unità', number: '4', city: 'Borgo', longitude, latitude }]);
   await openMap(phone, project);
 

@@ -11,7 +11,7 @@ import {
 } from '../support/browser/formFlows';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
 import { openSyncTab, syncNow } from '../support/browser/syncFlows';
-import { buildPosition } from '../support/drawingBuilders';
+import { buildPosition } from '../support/geometryBuilders';
 import { buildField, TEST_CENTER } from '../support/server/testLayers';
 
 test('acceptance 3: a point is saved only with its required field, then shows as pending', async ({

@@ -9,12 +9,12 @@ import {
   waitForGpsStatus,
 } from '../support/browser/mapFlows';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
-import { getPosition } from '../support/mapGeometry';
+import { buildPosition } from '../support/geometryBuilders';
 
 test.beforeEach(async ({ phone, project }) => {
-  await project.addPoint('IDR-0412', getPosition([0, 120]), { kind: 'wall' });
-  await project.addPoint('IDR-0413', getPosition([-30, 0]), { kind: 'pillar' });
-  await project.addPoint('IDR-0414', getPosition([70, 0]), { kind: 'pillar' });
+  await project.addPoint('IDR-0412', buildPosition(0, 120), { kind: 'wall' });
+  await project.addPoint('IDR-0413', buildPosition(-30, 0), { kind: 'pillar' });
+  await project.addPoint('IDR-0414', buildPosition(70, 0), { kind: 'pillar' });
   await signInAndOpenProject(phone, project.operator.email, project.name);
   await phone.goOffline();
   await waitForGpsStatus(phone, 'good');
@@ -51,10 +51,10 @@ test('guides to an object until arrival', async ({ phone, page }) => {
   await expect(page.getByTestId('guidance-card')).toContainText('120 m north');
   await expect(page.locator('.map-polyline')).toHaveCount(1);
 
-  await phone.setGpsFix(getPosition([40, 120]));
+  await phone.setGpsFix(buildPosition(40, 120));
   await expect(page.getByTestId('guidance-card')).toContainText('40 m west');
 
-  await phone.setGpsFix(getPosition([1, 120]));
+  await phone.setGpsFix(buildPosition(1, 120));
   await phone.tapButton('Open');
   await expect(getObjectSheet(phone)).toContainText('IDR-0412');
 });

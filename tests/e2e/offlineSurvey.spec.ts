@@ -3,7 +3,7 @@ import { expect, test } from '../support/browser/e2eTest';
 import { getTextField, saveForm, takePhoto } from '../support/browser/formFlows';
 import { downloadProject, openProject } from '../support/browser/projectFlows';
 import { syncNow } from '../support/browser/syncFlows';
-import { buildPosition } from '../support/drawingBuilders';
+import { buildPosition } from '../support/geometryBuilders';
 import { queryDatabase } from '../support/server/testServer';
 
 test('a point with a photo, a line and a polygon surveyed offline reach the database', async ({ phone, project }) => {

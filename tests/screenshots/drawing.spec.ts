@@ -11,8 +11,8 @@ import {
 import { waitForGpsStatus } from '../support/browser/mapFlows';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
 import { DEMO_EMAILS, expect, test } from '../support/browser/screenshotTest';
+import { buildPosition } from '../support/geometryBuilders';
 import { queryDatabase } from '../support/server/testServer';
-import { buildPosition } from '../support/drawingBuilders';
 
 const ZOOM = 17;
 const CENTER = buildPosition(0, 0);

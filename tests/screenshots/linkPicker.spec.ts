@@ -2,7 +2,7 @@ import { openEditForm } from '../support/browser/formFlows';
 import { findObject } from '../support/browser/mapFlows';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
 import { DEMO_EMAILS, expect, test } from '../support/browser/screenshotTest';
-import { buildPosition } from '../support/drawingBuilders';
+import { buildPosition } from '../support/geometryBuilders';
 import { copyDemoTiles } from '../support/server/demoTown';
 import { TEST_CENTER } from '../support/server/testLayers';
 

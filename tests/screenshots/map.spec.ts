@@ -11,11 +11,11 @@ import {
 } from '../support/browser/mapFlows';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
 import { DEMO_EMAILS, expect, test } from '../support/browser/screenshotTest';
-import { buildLine, getPosition, listGridOffsets } from '../support/mapGeometry';
+import { buildLine, buildPosition, listGridOffsets } from '../support/geometryBuilders';
 import { createTestProject, listServerObjects } from '../support/server/TestProject';
 
 const ZOOM = 17;
-const CENTER = getPosition([0, 0]);
+const CENTER = buildPosition(0, 0);
 
 async function getDemoPosition(code: string) {
   const objects = await listServerObjects('rete-idrica');
@@ -50,7 +50,7 @@ test.describe('on the water network', () => {
       ['Condotte', 'CON-0900', [-60, 60], [-20, 95], [40, 100]],
       ['Idranti', 'IDR-0900', [60, 45]],
     ]) {
-      await drawObject(phone, layerName, ...offsets.map(getPosition));
+      await drawObject(phone, layerName, ...offsets.map((offset) => buildPosition(...offset)));
       await page.getByRole('textbox').first().fill(code);
       await saveForm(phone);
     }
@@ -65,7 +65,7 @@ test.describe('on the water network', () => {
     await capture('address-offline-tooltip');
 
     await phone.goOnline();
-    await phone.setCamera(getPosition([1050, 0]), ZOOM);
+    await phone.setCamera(buildPosition(1050, 0), ZOOM);
     await capture('map-outside-project');
   });
 

@@ -9,6 +9,7 @@ import {
 import { createRotatedJpeg } from '../support/browser/orientedPhoto';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
 import { DEMO_EMAILS, expect, test } from '../support/browser/screenshotTest';
+import { buildPosition } from '../support/geometryBuilders';
 import { TEST_CENTER } from '../support/server/testLayers';
 
 const KEYBOARD_HEIGHT = 280;
@@ -43,6 +44,7 @@ test('fields and errors', async ({ phone, page, locale, capture }) => {
   await capture('form-date-picker');
   await phone.tapButton(phone.t('form.confirmDate'));
   await page.getByRole('radio', { name: phone.t('objects.yes') }).click();
+  await capture('form-date-and-boolean');
 
   // A browser has no keyboard, so this shows the space that one leaves.
   const viewport = page.viewportSize();
@@ -60,6 +62,20 @@ test('fields and errors', async ({ phone, page, locale, capture }) => {
   await phone.launch();
   await expect(phone.getText(phone.t('form.recovered.title'))).toBeVisible();
   await capture('form-recovered');
+});
+
+test('Save and add another', async ({ phone, locale, capture }) => {
+  const labels = DEMO_LABELS[locale.slice(0, 2)];
+  await signInAndOpenProject(phone, DEMO_EMAILS.operator, 'Rete idrica', 17);
+  await phone.setCamera(TEST_CENTER, 17);
+  await drawObject(phone, 'Idranti', buildPosition(60, 45));
+  await getTextField(phone, labels.code).fill('IDR-0650');
+  await getTextField(phone, labels.pressure).fill('4');
+  await capture('form-filled');
+
+  await phone.tapButton(phone.t('form.saveAndAddAnother'));
+  await expect(phone.getText(phone.t('form.savedAddNext'))).toBeVisible();
+  await capture('drawing-next-object');
 });
 
 test('photos', async ({ phone, page, capture }) => {

@@ -3,7 +3,7 @@ import { findObject } from '../support/browser/mapFlows';
 import { openProject, signInAndOpenProject } from '../support/browser/projectFlows';
 import { DEMO_EMAILS, expect, test } from '../support/browser/screenshotTest';
 import { addHydrant, editPressure, openSyncTab, openTab, syncNow } from '../support/browser/syncFlows';
-import { buildPosition } from '../support/drawingBuilders';
+import { buildPosition } from '../support/geometryBuilders';
 import { copyDemoTiles } from '../support/server/demoTown';
 import { TEST_CENTER } from '../support/server/testLayers';
 import { updateServerObject } from '../support/server/TestProject';

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PROJECT_ID } from './apiBuilders';
-import { buildPosition } from './drawingBuilders';
-import { buildMapPressEvent } from './fakeMap';
+import { buildPosition } from './geometryBuilders';
 import { createTestApp } from './renderScreen';
 
 /** About 0.4 m per point on the test device, so that the snapping radius is about 6 m. */
@@ -23,19 +22,6 @@ export async function renderDrawing(layerKey, appOptions = {}) {
   const { startDrawing, startMeasuring } = app.store.getState();
   await act(async () => (layer ? startDrawing(layer) : startMeasuring()));
   return app;
-}
-
-/** Taps the map at each `[eastMeters, northMeters]` offset. */
-export async function tapMap(...offsets) {
-  for (const offset of offsets) {
-    const event = buildMapPressEvent(buildPosition(...offset));
-    await act(async () => fireEvent(screen.getByTestId('map-view'), 'press', event));
-  }
-}
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 export async function emitFix({ platform }, eastMeters, northMeters, accuracyMeters = 3) {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 import type { MapPrimitives } from '../../src/platform/types';
@@ -11,12 +11,10 @@ function createPrimitive(testID: string) {
 
 /** Returns primitives that render plain views with the props they received, and spies on the camera methods. */
 export function createFakeMap() {
-  const mapHandle = { animateToRegion: jest.fn(), fitToCoordinates: jest.fn() };
+  const mapHandle = { animateToRegion: jest.fn() };
 
   function FakeMapView({ ref, ...props }) {
     useImperativeHandle(ref, () => mapHandle);
-    const notifyMapReady = useEffectEvent(() => props.onMapReady?.());
-    useEffect(() => notifyMapReady(), []);
     return <View {...props} testID="map-view" />;
   }
 

@@ -1,10 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildServerLayers, PROJECT_ID } from './apiBuilders';
+import { buildServerLayers, HYDRANTS, JPEG_BYTES } from './apiBuilders';
+import { createTestApp } from './renderScreen';
 import { TEST_CENTER } from './server/testLayers';
-
-export const HYDRANT_LAYER_ID = `${PROJECT_ID}.hydrants`;
-export const JPEG_BYTES = Uint8Array.from([0xff, 0xd8, 0xff, 0xe0, 0x00, 0x10]);
+import { pressButton, typeText } from './userActions';
 
 /** Returns the test layers, with `fields` as the only fields of the hydrants. */
 export function buildLayersWithFields(fields) {
@@ -14,27 +13,21 @@ export function buildLayersWithFields(fields) {
 
 export async function renderNewForm(app) {
   const geometry = { type: 'Point', coordinates: TEST_CENTER };
-  await app.renderRoute('ObjectForm', { mode: 'create', layerId: HYDRANT_LAYER_ID, geometry, gpsAccuracyMeters: 3 });
+  await app.renderRoute('ObjectForm', { mode: 'create', layerId: HYDRANTS.id, geometry, gpsAccuracyMeters: 3 });
   await screen.findByRole('button', { name: 'Camera' });
+}
+
+/** Returns an app that shows the form of a new hydrant with its required code. */
+export async function openFilledForm() {
+  const app = await createTestApp();
+  await renderNewForm(app);
+  await typeText('Code, required', 'H-9');
+  return app;
 }
 
 export async function renderEditForm(app, objectId) {
   await app.renderRoute('ObjectForm', { mode: 'edit', objectId });
   await screen.findByRole('button', { name: 'Delete object' });
-}
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-export async function pressRadio(name) {
-  const radio = await screen.findByRole('radio', { name });
-  await act(async () => fireEvent.press(radio));
-}
-
-export async function typeText(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export function waitForFormToClose(app) {

@@ -6,17 +6,10 @@ import AccountProvider from '../../src/components/AccountProvider';
 import AppProviders from '../../src/components/AppProviders';
 import { i18n } from '../../src/i18n';
 import RootStack from '../../src/navigation/RootStack';
-import { createAccountServices } from '../../src/services/createAccountServices';
 import { createAppStore } from '../../src/store/createAppStore';
-import {
-  buildApiSession,
-  buildBasemap,
-  buildServerLayers,
-  buildServerProject,
-  PNG_BYTES,
-  PROJECT_ID,
-} from './apiBuilders';
+import { buildApiSession, buildBasemap, PROJECT_ID } from './apiBuilders';
 import { createFakeDevicePlatform } from './fakeDevicePlatform';
+import { openTestAccount } from './testAccount';
 
 const openApps = [];
 
@@ -30,36 +23,14 @@ afterEach(async () => {
 
 /**
  * Returns a signed-in app on real SQLite, with the project `PROJECT_ID` downloaded unless `isDownloaded` is false.
- * The API's reads are Jest spies that serve the given data; its other requests fail as network errors.
+ * The API's reads serve `serverData`, as in `openTestAccount`; its other requests fail as network errors.
  */
-export async function createTestApp({
-  user = {},
-  project = {},
-  layers = buildServerLayers(),
-  objects = [],
-  relations = [],
-  isDownloaded = true,
-  language = 'en',
-} = {}) {
+export async function createTestApp({ user = {}, isDownloaded = true, language = 'en', ...serverData } = {}) {
   await i18n.changeLanguage(language);
   const platform = createFakeDevicePlatform();
   const session = buildApiSession(user);
-  const services = await createAccountServices({
-    platform,
-    accountId: session.user.id,
-    token: session.token,
-    onUnauthorized: jest.fn(),
-    onLicenceRefused: jest.fn(),
-  });
+  const services = await openTestAccount(platform, serverData);
   openApps.push({ services, platform });
-
-  const { api } = services;
-  jest.spyOn(api, 'listProjects').mockResolvedValue([buildServerProject(project)]);
-  jest.spyOn(api, 'getSchema').mockResolvedValue({ epoch: 'epoch-1', layers });
-  jest.spyOn(api, 'getObjectPage').mockResolvedValue({ objects, relations, nextCursor: '1', hasMore: false });
-  jest.spyOn(api, 'getBasemap').mockResolvedValue(buildBasemap());
-  jest.spyOn(api, 'getTile').mockResolvedValue(PNG_BYTES);
-  await services.projects.refresh();
   if (isDownloaded) {
     const { signal } = new AbortController();
     await services.projectDownloads.download(PROJECT_ID, { basemap: buildBasemap(), zoomMax: 16, signal });

@@ -10,3 +10,15 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// The tests use real SQLite and real timers, so queries and animations end between steps, where no `act` can wrap them.
+// Tests wait for their results with `findBy` and `waitFor`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// @react-navigation/stack reads React Native's deprecated InteractionManager when it is imported.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) warn(message, ...details);
+};

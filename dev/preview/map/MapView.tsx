@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { MapViewProps } from 'react-native-maps';
 
 import type { MapViewHandle } from '../../../src/platform/types';
-import { addPaddings, fitCoordinates, getRegionCorners, NO_PADDING } from './camera';
+import { fitCoordinates, getRegionCorners, NO_PADDING } from './camera';
 import { LeafletContext, type LeafletContextValue } from './leafletContext';
 import { bindMapEvents } from './mapEvents';
 import { mountedMaps } from './mountedMaps';
@@ -80,10 +80,6 @@ export default function MapView({ ref, ...props }: MapViewProps & RefAttributes<
     return {
       animateToRegion(region, durationMs = DEFAULT_ANIMATION_MS) {
         if (leaflet) fitCoordinates(leaflet.map, getRegionCorners(region), getMapPadding(), durationMs);
-      },
-      fitToCoordinates(coordinates = [], { edgePadding = NO_PADDING, animated = true } = {}) {
-        const padding = addPaddings(getMapPadding(), edgePadding);
-        if (leaflet) fitCoordinates(leaflet.map, coordinates, padding, animated ? DEFAULT_ANIMATION_MS : 0);
       },
     };
   }, [leaflet]);

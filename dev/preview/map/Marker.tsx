@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { ImageURISource } from 'react-native';
 import type { MapMarkerProps } from 'react-native-maps';
 
-import { createMapEvent, fromLeafletLatLng, toLeafletLatLng, useLayer, useLeaflet } from './leafletContext';
+import { createMapEvent, fromLeafletLatLng, toLeafletLatLng, useLeafletLayer, useLeaflet } from './leafletContext';
 
 const DEFAULT_ANCHOR = { x: 0.5, y: 1 };
 /** Leaflet adds a marker's vertical pixel position to its offset, so one step has to exceed any screen height. */
@@ -11,11 +11,11 @@ const Z_INDEX_STEP = 10_000;
 
 /** Draws `image` only; child views are not supported. */
 export default function Marker(props: MapMarkerProps) {
-  const { coordinate, anchor = DEFAULT_ANCHOR, opacity = 1, zIndex = 0, draggable = false } = props;
+  const { coordinate, anchor = DEFAULT_ANCHOR, opacity = 1, zIndex = 0 } = props;
   // Metro resolves an image to its URI and size in the browser.
   const { uri = '', width = 0, height = 0 } = props.image as ImageURISource;
   const { emitMarkerPress } = useLeaflet();
-  const marker = useLayer(() =>
+  const marker = useLeafletLayer(() =>
     L.marker(toLeafletLatLng(coordinate), { icon: L.divIcon(), keyboard: false, bubblingMouseEvents: true }),
   );
 
@@ -37,9 +37,7 @@ export default function Marker(props: MapMarkerProps) {
 
   useEffect(() => {
     marker.setOpacity(opacity).setZIndexOffset(zIndex * Z_INDEX_STEP);
-    if (draggable) marker.dragging?.enable();
-    else marker.dragging?.disable();
-  }, [marker, opacity, zIndex, draggable]);
+  }, [marker, opacity, zIndex]);
 
   useEffect(() => {
     const createEvent = (action: string) =>
@@ -50,9 +48,6 @@ export default function Marker(props: MapMarkerProps) {
         props.onPress?.(event);
         emitMarkerPress(event);
       },
-      dragstart: () => props.onDragStart?.(createEvent('marker-drag-start')),
-      drag: () => props.onDrag?.(createEvent('marker-drag')),
-      dragend: () => props.onDragEnd?.(createEvent('marker-drag-end')),
     };
     marker.on(handlers);
     return () => void marker.off(handlers);

@@ -2,7 +2,7 @@ import L from 'leaflet';
 import type { MapUrlTileProps } from 'react-native-maps';
 
 import { findStoredFileUrl } from '../device/fileStorage';
-import { getPaneName, useLayer } from './leafletContext';
+import { getPaneName, useLeafletLayer } from './leafletContext';
 
 /** In offline mode, Android replaces a missing tile with part of one this many zoom levels up, at most. */
 const MAX_FALLBACK_LEVELS = 3;
@@ -50,6 +50,6 @@ class StoredTileLayer extends L.GridLayer {
 
 /** Props are read once: changing them on a mounted tile layer is unreliable on a phone too. */
 export default function UrlTile(props: MapUrlTileProps) {
-  useLayer((map) => new StoredTileLayer(props, getPaneName(map, props.zIndex)));
+  useLeafletLayer((map) => new StoredTileLayer(props, getPaneName(map, props.zIndex)));
   return null;
 }

@@ -34,15 +34,6 @@ export function getRegionCorners({ latitude, longitude, latitudeDelta, longitude
   }));
 }
 
-export function addPaddings(first: EdgePadding, second: EdgePadding): EdgePadding {
-  return {
-    top: first.top + second.top,
-    right: first.right + second.right,
-    bottom: first.bottom + second.bottom,
-    left: first.left + second.left,
-  };
-}
-
 /** Moves the camera to the highest zoom that shows every coordinate inside `padding`. */
 export function fitCoordinates(map: L.Map, coordinates: LatLng[], padding: EdgePadding, durationMs?: number): void {
   const bounds = L.latLngBounds(coordinates.map(toLeafletLatLng));

@@ -19,7 +19,7 @@ export function useLeaflet(): LeafletContextValue {
 }
 
 /** Creates a layer once and keeps it on the map while the component is mounted. */
-export function useLayer<Layer extends L.Layer>(createLayer: (map: L.Map) => Layer): Layer {
+export function useLeafletLayer<Layer extends L.Layer>(createLayer: (map: L.Map) => Layer): Layer {
   const { map } = useLeaflet();
   const [layer] = useState(() => createLayer(map));
   useEffect(() => {

@@ -2,7 +2,7 @@ import L from 'leaflet';
 import { useEffect } from 'react';
 import type { MapCircleProps, MapPolygonProps, MapPolylineProps } from 'react-native-maps';
 
-import { getPaneName, toLeafletLatLng, useLayer, useLeaflet } from './leafletContext';
+import { getPaneName, toLeafletLatLng, useLeafletLayer, useLeaflet } from './leafletContext';
 
 interface ShapeStyle {
   strokeColor?: string;
@@ -20,7 +20,7 @@ function useShapeStyle(shape: L.Path, style: ShapeStyle, dashPattern?: number[])
 }
 
 export function Polyline(props: MapPolylineProps) {
-  const polyline = useLayer((map) =>
+  const polyline = useLeafletLayer((map) =>
     L.polyline([], { pane: getPaneName(map, props.zIndex), className: 'map-polyline', interactive: false }),
   );
   useShapeStyle(polyline, props, props.lineDashPattern);
@@ -33,7 +33,7 @@ export function Polyline(props: MapPolylineProps) {
 /** As on Android, a polygon has no dashes and no `zIndex`. As on iOS, a tap inside it reaches the map twice. */
 export function Polygon(props: MapPolygonProps) {
   const { emitShapePress } = useLeaflet();
-  const polygon = useLayer((map) =>
+  const polygon = useLeafletLayer((map) =>
     L.polygon([], { pane: getPaneName(map), className: 'map-polygon' }).on('click', () =>
       emitShapePress('polygon-press'),
     ),
@@ -46,7 +46,7 @@ export function Polygon(props: MapPolygonProps) {
 }
 
 export function Circle({ center, radius, zIndex, ...style }: MapCircleProps) {
-  const circle = useLayer((map) =>
+  const circle = useLeafletLayer((map) =>
     L.circle(toLeafletLatLng(center), {
       radius,
       pane: getPaneName(map, zIndex),

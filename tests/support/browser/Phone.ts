@@ -2,8 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { DeviceState } from '../../../dev/preview/device/deviceState';
-
-type Position = [longitude: number, latitude: number];
+import type { CoordinatePair } from '../../../src/utils/positions';
 
 /** Operates the app in the preview as a user does. `t` translates into the language of the simulated phone. */
 export class Phone {
@@ -29,7 +28,7 @@ export class Phone {
     return this.setDevice({ isOnline: true });
   }
 
-  setGpsFix([longitude, latitude]: Position, accuracyMeters = 3): Promise<void> {
+  setGpsFix([longitude, latitude]: CoordinatePair, accuracyMeters = 3): Promise<void> {
     return this.setDevice({ gpsState: 'available', longitude, latitude, accuracyMeters });
   }
 
@@ -61,7 +60,7 @@ export class Phone {
     await expect(this.page.locator('.leaflet-container').last()).toBeVisible();
   }
 
-  async setCamera(center: Position, zoom?: number): Promise<void> {
+  async setCamera(center: CoordinatePair, zoom?: number): Promise<void> {
     await this.waitForMap();
     await this.page.evaluate((camera) => window.previewControl.setCamera(camera.center, camera.zoom), { center, zoom });
   }
@@ -71,7 +70,7 @@ export class Phone {
   }
 
   /** Taps the map at `position`, centring it first if it is off screen or under a control. */
-  async tapCoordinate(position: Position): Promise<void> {
+  async tapCoordinate(position: CoordinatePair): Promise<void> {
     const getPixel = () => this.page.evaluate((value) => window.previewControl.getPixel(value), position);
     await this.waitForMap();
     await this.waitUntilSettled();

@@ -1,8 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 
+import type { CoordinatePair } from '../../../src/utils/positions';
 import type { Phone } from './Phone';
-
-type Position = [longitude: number, latitude: number];
 
 export function getReadout(phone: Phone): Locator {
   return phone.page.getByTestId('drawing-readout').filter({ visible: true }).last();
@@ -22,7 +21,7 @@ export async function startMeasuring(phone: Phone): Promise<void> {
 }
 
 /** Taps each position, waiting for the readout to show the change before the next tap. */
-export async function tapVertices(phone: Phone, ...positions: Position[]): Promise<void> {
+export async function tapVertices(phone: Phone, ...positions: CoordinatePair[]): Promise<void> {
   for (const position of positions) {
     const previousText = (await getReadout(phone).textContent()) ?? '';
     await phone.tapCoordinate(position);
@@ -31,7 +30,7 @@ export async function tapVertices(phone: Phone, ...positions: Position[]): Promi
 }
 
 /** Goes from the map to the form of a new object with the given vertices. */
-export async function drawObject(phone: Phone, layerName: string, ...positions: Position[]): Promise<void> {
+export async function drawObject(phone: Phone, layerName: string, ...positions: CoordinatePair[]): Promise<void> {
   await startDrawing(phone, layerName);
   await tapVertices(phone, ...positions);
   await finishDrawing(phone);
@@ -54,7 +53,7 @@ export async function selectDrawingTool(phone: Phone, tool: 'add' | 'record' | '
 }
 
 /** Moves the GPS through `positions` while a track is recorded, waiting for each vertex. */
-export async function walkTrack(phone: Phone, ...positions: Position[]): Promise<void> {
+export async function walkTrack(phone: Phone, ...positions: CoordinatePair[]): Promise<void> {
   for (const position of positions) {
     const previousText = (await getReadout(phone).textContent()) ?? '';
     await phone.setGpsFix(position);

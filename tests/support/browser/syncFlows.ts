@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
 
+import type { CoordinatePair } from '../../../src/utils/positions';
 import { drawObject } from './drawingFlows';
 import { getObjectSheet, getTextField, openEditForm, saveForm, takePhoto } from './formFlows';
 import type { Phone } from './Phone';
-
-type Position = [number, number];
 
 /** Goes from the map to the project list. */
 export async function closeProject(phone: Phone): Promise<void> {
@@ -34,7 +33,7 @@ export async function syncNow(phone: Phone, headline: 'upToDate' | 'partial' | '
 }
 
 /** From the map of a test project, saves a hydrant. */
-export async function addHydrant(phone: Phone, code: string, position: Position, { hasPhoto = false } = {}) {
+export async function addHydrant(phone: Phone, code: string, position: CoordinatePair, { hasPhoto = false } = {}) {
   await drawObject(phone, 'Hydrants', position);
   await getTextField(phone, 'Code').fill(code);
   if (hasPhoto) await takePhoto(phone);
@@ -42,7 +41,12 @@ export async function addHydrant(phone: Phone, code: string, position: Position,
 }
 
 /** From the map of a test project, changes the pressure of the hydrant at `position`. */
-export async function editPressure(phone: Phone, position: Position, pressure: string, { hasPhoto = false } = {}) {
+export async function editPressure(
+  phone: Phone,
+  position: CoordinatePair,
+  pressure: string,
+  { hasPhoto = false } = {},
+) {
   await openEditForm(phone, position);
   await getTextField(phone, 'Pressure').fill(pressure);
   if (hasPhoto) await takePhoto(phone);

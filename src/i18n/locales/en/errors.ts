@@ -21,6 +21,7 @@ export default {
   tooManyVertices: 'The shape has too many vertices.',
   selfIntersection: 'The outline crosses itself.',
   relationNotAllowed: 'These layers can no longer be linked.',
+  layerNotAllowed: 'These layers can no longer be linked.',
   photoTooLarge: 'The photo is larger than 15 MB.',
   attachmentTooLarge: 'The photo is too large for the server.',
   photoFormat: 'This file is not a photo that the app can read.',

@@ -23,6 +23,7 @@ export default {
   tooManyVertices: 'La geometria ha troppi vertici.',
   selfIntersection: 'I lati del poligono si intersecano.',
   relationNotAllowed: 'Questi livelli non si possono più collegare.',
+  layerNotAllowed: 'Questi livelli non si possono più collegare.',
   photoTooLarge: 'La foto supera i 15 MB.',
   attachmentTooLarge: 'La foto è troppo grande per il server.',
   photoFormat: 'Questo file non è una foto leggibile.',

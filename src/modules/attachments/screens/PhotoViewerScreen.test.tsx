@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import { buildServerObject } from '../../../../tests/support/apiBuilders';
-import { JPEG_BYTES, pressButton } from '../../../../tests/support/renderForm';
+import { buildServerObject, JPEG_BYTES } from '../../../../tests/support/apiBuilders';
 import { createTestApp } from '../../../../tests/support/renderScreen';
+import { pressButton } from '../../../../tests/support/userActions';
 
 beforeEach(() => {
   // The preset's mock of the native image loader has an outdated signature.

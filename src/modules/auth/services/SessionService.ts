@@ -26,8 +26,7 @@ export class SessionService {
 
   /** Returns the account that was signed in at the last launch, without using the network. */
   async restoreAccount(): Promise<Account | null> {
-    // Android throws here after losing its encryption key; signing in again recovers the account's data.
-    const json = await this.platform.secureStorage.getItem(CREDENTIALS_KEY).catch(() => null);
+    const json = await this.platform.secureStorage.getItem(CREDENTIALS_KEY);
     if (json === null) return null;
 
     const { accountId, token } = JSON.parse(json) as Credentials;

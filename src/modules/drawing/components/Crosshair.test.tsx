@@ -2,15 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 
 import { buildServerObject } from '../../../../tests/support/apiBuilders';
-import { buildPosition, buildVertex } from '../../../../tests/support/drawingBuilders';
-import {
-  emitFix,
-  getDrawnVertices,
-  moveCamera,
-  pressButton,
-  renderDrawing,
-  tapMap,
-} from '../../../../tests/support/drawingScreen';
+import { buildVertex } from '../../../../tests/support/drawingBuilders';
+import { emitFix, getDrawnVertices, moveCamera, renderDrawing } from '../../../../tests/support/drawingScreen';
+import { buildPosition } from '../../../../tests/support/geometryBuilders';
+import { pressButton, tapMap } from '../../../../tests/support/userActions';
 
 jest.mock('expo-haptics');
 

@@ -1,14 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { buildPosition, buildVertex } from '../../../../tests/support/drawingBuilders';
-import {
-  getDrawnVertices,
-  moveCamera,
-  pressButton,
-  renderDrawing,
-  tapMap,
-} from '../../../../tests/support/drawingScreen';
+import { buildVertex } from '../../../../tests/support/drawingBuilders';
+import { getDrawnVertices, moveCamera, renderDrawing } from '../../../../tests/support/drawingScreen';
+import { buildPosition } from '../../../../tests/support/geometryBuilders';
+import { pressButton, tapMap } from '../../../../tests/support/userActions';
 
 const SQUARE = [
   [0, 0],

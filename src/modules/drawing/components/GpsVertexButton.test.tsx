@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildGpsFix, buildVertex } from '../../../../tests/support/drawingBuilders';
-import { emitFix, getDrawnVertices, pressButton, renderDrawing, tapMap } from '../../../../tests/support/drawingScreen';
+import { emitFix, getDrawnVertices, renderDrawing } from '../../../../tests/support/drawingScreen';
+import { pressButton, tapMap } from '../../../../tests/support/userActions';
 
 test('adds the current fix with its accuracy', async () => {
   const app = await renderDrawing('pipes');

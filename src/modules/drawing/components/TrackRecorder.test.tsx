@@ -3,8 +3,9 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { PROJECT_ID } from '../../../../tests/support/apiBuilders';
 import { buildSession, buildVertex } from '../../../../tests/support/drawingBuilders';
-import { emitFix, getDrawnVertices, pressButton, renderDrawing, tapMap } from '../../../../tests/support/drawingScreen';
+import { emitFix, getDrawnVertices, renderDrawing } from '../../../../tests/support/drawingScreen';
 import { createTestApp } from '../../../../tests/support/renderScreen';
+import { pressButton, tapMap } from '../../../../tests/support/userActions';
 import { readRecoveredTrack, replaceTrackRecord } from '../services/trackRecovery';
 
 jest.mock('expo-keep-awake');
@@ -129,4 +130,12 @@ test('a measurement that outlived the navigator ends', async () => {
   await app.renderRoute('Tabs');
 
   expect(app.store.getState().drawingSession).toBeNull();
+});
+
+test('warns when the track leaves the project area', async () => {
+  const app = await recordTrack();
+
+  await emitFix(app, 2000, 0);
+
+  expect(screen.getByText(/outside the project area/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { buildGpsFix, buildPosition, buildVertex } from '../../../../tests/support/drawingBuilders';
+import { buildGpsFix, buildVertex } from '../../../../tests/support/drawingBuilders';
+import { buildPosition } from '../../../../tests/support/geometryBuilders';
 import { computeDistance } from '../../../utils/geodesy';
 import { averageFixes, isTrackStep } from './gpsVertices';
 

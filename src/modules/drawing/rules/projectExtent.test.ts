@@ -1,4 +1,4 @@
-import { buildPosition } from '../../../../tests/support/drawingBuilders';
+import { buildPosition } from '../../../../tests/support/geometryBuilders';
 import { isOutsideExtent } from './projectExtent';
 
 const EXTENT = [...buildPosition(-500, -500), ...buildPosition(500, 500)];

@@ -1,4 +1,4 @@
-import { buildPosition } from '../../../../tests/support/drawingBuilders';
+import { buildPosition } from '../../../../tests/support/geometryBuilders';
 import { computeDistance } from '../../../utils/geodesy';
 import { findSnapTarget, getSnapRadiusMeters } from './snapping';
 

@@ -1,4 +1,5 @@
-import { buildPosition, buildSession, buildVertex } from '../../../../tests/support/drawingBuilders';
+import { buildSession, buildVertex } from '../../../../tests/support/drawingBuilders';
+import { buildPosition } from '../../../../tests/support/geometryBuilders';
 import { activateHandle, findTappedHandle, listVisibleHandles, MAX_HANDLE_COUNT } from './vertexHandles';
 
 const TRIANGLE = buildSession('polygon', [buildVertex(0, 0), buildVertex(100, 0), buildVertex(0, 100)], {

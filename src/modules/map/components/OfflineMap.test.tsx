@@ -2,14 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
 
 import { buildMapPressEvent } from '../../../../tests/support/fakeMap';
-import { buildLine, buildPoint, buildPolygon, getPosition } from '../../../../tests/support/mapGeometry';
+import { buildLine, buildPoint, buildPolygon, buildPosition } from '../../../../tests/support/geometryBuilders';
 import { createTestApp } from '../../../../tests/support/renderScreen';
 import { TEST_EXTENT } from '../../../../tests/support/server/testLayers';
 import GeometryShape from './GeometryShape';
 import OfflineMap from './OfflineMap';
 
 const TILES = { path: 'tiles/rete idrica', zoomMax: 14 };
-const POSITION = getPosition([0, 0]);
+const POSITION = buildPosition(0, 0);
 
 async function renderMap(props = {}) {
   const { renderElement, platform } = await createTestApp({ isDownloaded: false });
@@ -100,7 +100,7 @@ test('reports a quick second tap elsewhere', async () => {
   const { mapView } = await renderMap({ onPress });
 
   fireEvent(mapView, 'markerPress', buildMapPressEvent(POSITION, 'marker-press'));
-  fireEvent(mapView, 'press', buildMapPressEvent(getPosition([80, 0])));
+  fireEvent(mapView, 'press', buildMapPressEvent(buildPosition(80, 0)));
 
   expect(onPress).toHaveBeenCalledTimes(2);
 });

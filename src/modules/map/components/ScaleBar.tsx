@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors, spacing, withOpacity } from '../../../config/theme';
+import { METERS_PER_KILOMETER } from '../../../utils/Formatter';
 import { AppText } from '../../common/components';
 import { useFormat } from '../../common/hooks/useFormat';
 import { computeScaleBar } from '../utils/scaleBar';
-
-const METERS_PER_KILOMETER = 1000;
 
 interface ScaleBarProps {
   metersPerPoint: number;

@@ -1,18 +1,12 @@
-import {
-  buildHydrant,
-  buildPipe,
-  createServicesWithObjects,
-  HYDRANTS,
-  PIPES,
-  saveObject,
-} from '../../../../tests/support/mapFixtures';
-import { getPosition } from '../../../../tests/support/mapGeometry';
+import { buildHydrant, buildPipe, HYDRANTS, PIPES } from '../../../../tests/support/apiBuilders';
+import { buildPosition } from '../../../../tests/support/geometryBuilders';
+import { createServicesWithObjects, saveObject } from '../../../../tests/support/testAccount';
 import { createViewport } from '../utils/viewport';
 
 const WALL_FILTER = { layers: [HYDRANTS], choices: { kind: 'wall' } };
 
 function getScene(services, filter, zoom = 12) {
-  return services.mapQueries.getScene(filter, createViewport(getPosition([0, 0]), zoom, { width: 390, height: 844 }));
+  return services.mapQueries.getScene(filter, createViewport(buildPosition(0, 0), zoom, { width: 390, height: 844 }));
 }
 
 async function countPoints(services, filter) {
@@ -75,7 +69,7 @@ test('leaves pending objects out of the clusters of synced ones', async () => {
   await saveObject(services, buildHydrant('NEAR', [4, 4]));
   await saveObject(services, buildHydrant('FAR', [90_000, 0]));
 
-  const [longitude, latitude] = getPosition([0.5, 0]);
+  const [longitude, latitude] = buildPosition(0.5, 0);
   expect((await getScene(services, { layers: [HYDRANTS], syncState: 'synced' })).clusters).toMatchObject([
     { objectCount: 2, position: [expect.closeTo(longitude, 7), expect.closeTo(latitude, 7)], badge: null },
   ]);
@@ -94,7 +88,7 @@ test('finds the distant matches of a frequent word', async () => {
     Array.from({ length: 2100 }, (_, index) => buildHydrant(`${code}-${index}`, [index, northMeters]));
   const services = await createServicesWithObjects([...buildRow('NEAR', 0), ...buildRow('FAR', 9000)]);
 
-  const search = { text: 'far', origin: getPosition([0, 0]), limit: 2 };
+  const search = { text: 'far', origin: buildPosition(0, 0), limit: 2 };
   const objects = await services.mapQueries.searchObjects({ layers: [HYDRANTS] }, search);
 
   expect(objects.map((object) => object.attributes.code)).toEqual(['FAR-0', 'FAR-1']);

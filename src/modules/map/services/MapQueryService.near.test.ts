@@ -1,15 +1,10 @@
-import {
-  buildHydrant,
-  buildPipe,
-  buildZone,
-  createServicesWithObjects,
-  LAYERS,
-} from '../../../../tests/support/mapFixtures';
-import { getPosition } from '../../../../tests/support/mapGeometry';
+import { buildHydrant, buildPipe, buildZone, LAYERS } from '../../../../tests/support/apiBuilders';
+import { buildPosition } from '../../../../tests/support/geometryBuilders';
+import { createServicesWithObjects } from '../../../../tests/support/testAccount';
 
 async function findCodesNear(objects, offset, radiusMeters) {
   const { mapQueries } = await createServicesWithObjects(objects);
-  const found = await mapQueries.findObjectsNear({ layers: LAYERS }, getPosition(offset), radiusMeters);
+  const found = await mapQueries.findObjectsNear({ layers: LAYERS }, buildPosition(...offset), radiusMeters);
   return found.map((object) => object.attributes.code);
 }
 

@@ -1,20 +1,13 @@
-import {
-  buildHydrant,
-  buildPipe,
-  buildZone,
-  createServicesWithObjects,
-  HYDRANTS,
-  LAYERS,
-  saveObject,
-} from '../../../../tests/support/mapFixtures';
-import { getPosition, listGridOffsets } from '../../../../tests/support/mapGeometry';
+import { buildHydrant, buildPipe, buildZone, HYDRANTS, LAYERS } from '../../../../tests/support/apiBuilders';
+import { buildPosition, listGridOffsets } from '../../../../tests/support/geometryBuilders';
+import { createServicesWithObjects, saveObject } from '../../../../tests/support/testAccount';
 import { createViewport } from '../utils/viewport';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const ZOOMS = [8, 12, 14, 15, 16, 17, 17.9, 19, 20];
 
 function getScene(services, zoom, filter = {}, size = PHONE_SIZE) {
-  return services.mapQueries.getScene({ layers: LAYERS, ...filter }, createViewport(getPosition([0, 0]), zoom, size));
+  return services.mapQueries.getScene({ layers: LAYERS, ...filter }, createViewport(buildPosition(0, 0), zoom, size));
 }
 
 function listIds(objects) {

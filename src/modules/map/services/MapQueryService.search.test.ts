@@ -1,17 +1,10 @@
-import {
-  buildHydrant,
-  buildPipe,
-  createServicesWithObjects,
-  HYDRANTS,
-  LAYERS,
-  PIPES,
-  saveObject,
-} from '../../../../tests/support/mapFixtures';
-import { getPosition, listGridOffsets } from '../../../../tests/support/mapGeometry';
+import { buildHydrant, buildPipe, HYDRANTS, LAYERS, PIPES } from '../../../../tests/support/apiBuilders';
+import { buildPosition, listGridOffsets } from '../../../../tests/support/geometryBuilders';
+import { createServicesWithObjects, saveObject } from '../../../../tests/support/testAccount';
 import { computePlanarDistance } from '../../../utils/planarGeometry';
 
 async function searchCodes(services, text, { filter = {}, origin = [0, 0], limit = 20 } = {}) {
-  const search = { text, origin: getPosition(origin), limit };
+  const search = { text, origin: buildPosition(...origin), limit };
   const objects = await services.mapQueries.searchObjects({ layers: LAYERS, ...filter }, search);
   return objects.map((object) => object.attributes.code);
 }
@@ -80,13 +73,34 @@ test.each([
   expect(await searchCodes(services, '', { filter: { syncState } })).toEqual(expectedCodes);
 });
 
+test('measures the distance to the nearest position of a line', async () => {
+  const services = await createServicesWithObjects([buildPipe('P-1', [0, 5], [800, 5])]);
+
+  const [pipe] = await services.mapQueries.searchObjects(
+    { layers: LAYERS },
+    { text: '', origin: buildPosition(0, 0), limit: 20 },
+  );
+
+  expect(pipe.distanceMeters).toBeCloseTo(5, 1);
+});
+
+test('lists a long line that passes close by before points that are nearer than its centre', async () => {
+  const services = await createServicesWithObjects([
+    buildHydrant('H-1', [20, 0]),
+    buildHydrant('H-2', [30, 0]),
+    buildPipe('P-1', [0, 5], [800, 5]),
+  ]);
+
+  expect(await searchCodes(services, '', { limit: 2 })).toEqual(['P-1', 'H-1']);
+});
+
 describe('among thousands of objects', () => {
   const hydrants = listGridOffsets(50, 17).map(([east, north], index) =>
     buildHydrant(`H-${index}`, [east, north + (index % 7)], { kind: index % 97 === 0 ? 'wall' : 'pillar' }),
   );
 
   function listNearestCodes(objects, origin) {
-    const getDistance = (object) => computePlanarDistance(getPosition(origin), object.geometry.coordinates);
+    const getDistance = (object) => computePlanarDistance(buildPosition(...origin), object.geometry.coordinates);
     const sortedObjects = [...objects].sort((first, second) => getDistance(first) - getDistance(second));
     return sortedObjects.slice(0, 20).map((object) => object.attributes.code);
   }

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildObjectInput, buildServerObject, PROJECT_ID } from '../../../../tests/support/apiBuilders';
-import { JPEG_BYTES, pressButton } from '../../../../tests/support/renderForm';
+import { buildObjectInput, buildServerObject, JPEG_BYTES, PROJECT_ID } from '../../../../tests/support/apiBuilders';
 import { createTestApp } from '../../../../tests/support/renderScreen';
+import { pressButton } from '../../../../tests/support/userActions';
 import ObjectSheet from './ObjectSheet';
 
 const mockNavigate = jest.fn();

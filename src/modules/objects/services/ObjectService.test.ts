@@ -1,5 +1,5 @@
-import { buildObjectInput, buildServerObject } from '../../../../tests/support/apiBuilders';
-import { createServicesWithObjects, ZONES } from '../../../../tests/support/mapFixtures';
+import { buildObjectInput, buildServerObject, ZONES } from '../../../../tests/support/apiBuilders';
+import { createServicesWithObjects } from '../../../../tests/support/testAccount';
 
 async function prepareServices() {
   const objects = [buildServerObject({ attributes: { code: 'H-1', notes: 'Leaking' } }), buildServerObject()];

@@ -1,5 +1,5 @@
-import { buildPosition } from '../../../../tests/support/drawingBuilders';
-import { getTextArguments } from '../../../../tests/support/formFixtures';
+import { buildPosition } from '../../../../tests/support/geometryBuilders';
+import { getTextArguments } from '../../../../tests/support/textArguments';
 import { describePlacement, formatGeometryMeasure } from './describeGeometry';
 
 const ring = [

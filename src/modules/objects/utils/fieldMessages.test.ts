@@ -1,5 +1,5 @@
-import { getTextArguments } from '../../../../tests/support/formFixtures';
 import { buildField } from '../../../../tests/support/server/testLayers';
+import { getTextArguments } from '../../../../tests/support/textArguments';
 import { getFieldHint, getInputErrorMessage } from './fieldMessages';
 
 const pressure = buildField('pressure', 'Pressure', 'number', { min: 0.5, max: 16 });

@@ -1,5 +1,5 @@
-import { getTextArguments } from '../../../../tests/support/formFixtures';
 import { buildField } from '../../../../tests/support/server/testLayers';
+import { getTextArguments } from '../../../../tests/support/textArguments';
 import { formatAttributeValue } from './formatAttributeValue';
 
 const kind = buildField('kind', 'Kind', 'choice', {

@@ -1,5 +1,5 @@
-import { getTextArguments } from '../../../../tests/support/formFixtures';
 import { buildField } from '../../../../tests/support/server/testLayers';
+import { getTextArguments } from '../../../../tests/support/textArguments';
 import { getObjectTitle } from './getObjectTitle';
 
 const layer = { titleField: 'name', fields: [buildField('code', 'Code', 'text'), buildField('name', 'Name', 'text')] };

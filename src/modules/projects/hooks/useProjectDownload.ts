@@ -17,7 +17,7 @@ export function useProjectDownload(projectId: string) {
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  async function start(basemap: Basemap, zoomMax: number): Promise<void> {
+  async function startDownload(basemap: Basemap, zoomMax: number): Promise<void> {
     if (abortControllerRef.current) return;
     const abortController = new AbortController();
     abortControllerRef.current = abortController;
@@ -36,5 +36,5 @@ export function useProjectDownload(projectId: string) {
     }
   }
 
-  return { state, start, cancel: () => abortControllerRef.current?.abort() };
+  return { state, startDownload, cancelDownload: () => abortControllerRef.current?.abort() };
 }

@@ -23,7 +23,7 @@ export default function DownloadScreen({ navigation, route }: RootScreenProps<'D
   const format = useFormat();
   const isOnline = useAppStore((state) => state.isOnline);
   const { project, plan, availableBytes, setZoomMax, error, retry } = useDownloadPlan(projectId);
-  const { state, start, cancel } = useProjectDownload(projectId);
+  const { state, startDownload, cancelDownload } = useProjectDownload(projectId);
   const [dialog, setDialog] = useState<'lowStorage' | 'leave' | null>(null);
   const isRunning = state.status === 'running';
   const header = { title: t('download.title'), subtitle: project?.name, onBack: navigation.goBack };
@@ -32,12 +32,12 @@ export default function DownloadScreen({ navigation, route }: RootScreenProps<'D
 
   function handleStart() {
     setDialog(null);
-    if (plan) void start(plan.basemap, plan.zoomMax);
+    if (plan) void startDownload(plan.basemap, plan.zoomMax);
   }
 
   function handleCancel() {
     setDialog(null);
-    cancel();
+    cancelDownload();
   }
 
   function renderFooter() {

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, layerColors, radius, spacing } from '../../../config/theme';
-import { useAccountQuery } from '../../../store/hooks';
 import type { ConflictDetails, ConflictSide, LayerColor } from '../../../types/domain';
 import { computeBounds, getOutline } from '../../../utils/bounds';
 import { AppText } from '../../common/components';
 import GeometryShape from '../../map/components/GeometryShape';
 import OfflineMap from '../../map/components/OfflineMap';
+import { useTilePackage } from '../../map/hooks/useTilePackage';
 
 const SIDES: { side: ConflictSide; color: LayerColor }[] = [
   { side: 'server', color: 'orange' },
@@ -22,9 +22,7 @@ interface ConflictMapProps {
 export default function ConflictMap({ details }: ConflictMapProps) {
   const { t } = useTranslation();
   const { projectId, mine, server } = details;
-  const { data: tiles } = useAccountQuery(['tilePackage', projectId], ({ tilePackages }) =>
-    tilePackages.get(projectId),
-  );
+  const tiles = useTilePackage(projectId);
   const bounds = computeBounds([...getOutline(mine.geometry), ...getOutline(server.geometry)]);
 
   return (

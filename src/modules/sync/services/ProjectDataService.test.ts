@@ -1,5 +1,5 @@
 import { buildObjectInput, PROJECT_ID } from '../../../../tests/support/apiBuilders';
-import { createServicesWithObjects } from '../../../../tests/support/mapFixtures';
+import { createServicesWithObjects } from '../../../../tests/support/testAccount';
 
 test('refuses to remove a project that has a pending change', async () => {
   const { objects, projectData } = await createServicesWithObjects([]);

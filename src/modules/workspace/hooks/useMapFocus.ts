@@ -28,7 +28,7 @@ export interface MapFocus {
   clearAddress(): void;
 }
 
-export function useMapFocus(camera: RefObject<MapCamera | null>): MapFocus {
+export function useMapFocus(cameraRef: RefObject<MapCamera | null>): MapFocus {
   const { objects } = useAccount().services;
   const store = useAppStoreApi();
   const [selectedObjectId, setSelectedObjectId] = useState<string | null>(null);
@@ -39,7 +39,7 @@ export function useMapFocus(camera: RefObject<MapCamera | null>): MapFocus {
 
   const showObject = async (objectId: string) => {
     const object = await objects.get(objectId);
-    if (object) camera.current?.showBounds(computeBounds(getOutline(object.geometry)), OBJECT_SHEET_HEIGHT_RATIO);
+    if (object) cameraRef.current?.showBounds(computeBounds(getOutline(object.geometry)), OBJECT_SHEET_HEIGHT_RATIO);
   };
 
   return {
@@ -50,7 +50,7 @@ export function useMapFocus(camera: RefObject<MapCamera | null>): MapFocus {
 
     selectObject: (objectId, tapPosition) => {
       setSelectedObjectId(objectId);
-      if (tapPosition) camera.current?.revealPosition(tapPosition, OBJECT_SHEET_HEIGHT_RATIO);
+      if (tapPosition) cameraRef.current?.revealPosition(tapPosition, OBJECT_SHEET_HEIGHT_RATIO);
       else void showObject(objectId);
     },
     clearSelection: () => setSelectedObjectId(null),
@@ -63,14 +63,14 @@ export function useMapFocus(camera: RefObject<MapCamera | null>): MapFocus {
       if (!fix || !selection) return;
       const origin = [fix.longitude, fix.latitude];
       const destination = findNearestPosition(selection.object.geometry, origin);
-      camera.current?.showBounds(computeBounds([origin, destination]), GUIDANCE_COVERED_RATIO);
+      cameraRef.current?.showBounds(computeBounds([origin, destination]), GUIDANCE_COVERED_RATIO);
     },
     stopNavigation: () => setNavigationTargetId(null),
 
     showAddress: (foundAddress) => {
       setAddress(foundAddress);
       setSelectedObjectId(null);
-      camera.current?.centerOn([foundAddress.longitude, foundAddress.latitude], STREET_ZOOM);
+      cameraRef.current?.centerOn([foundAddress.longitude, foundAddress.latitude], STREET_ZOOM);
     },
     clearAddress: () => setAddress(null),
   };

@@ -1,17 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildServerObject, PROJECT_ID } from '../../../../tests/support/apiBuilders';
-import { buildPosition } from '../../../../tests/support/drawingBuilders';
-import { buildMapPressEvent } from '../../../../tests/support/fakeMap';
-import { pressButton, pressRadio, renderEditForm, waitForFormToClose } from '../../../../tests/support/renderForm';
+import { buildPipe, buildServerObject, HYDRANTS, PIPES, PROJECT_ID } from '../../../../tests/support/apiBuilders';
+import { buildPosition } from '../../../../tests/support/geometryBuilders';
+import { renderEditForm, waitForFormToClose } from '../../../../tests/support/renderForm';
 import { createTestApp } from '../../../../tests/support/renderScreen';
+import { pressButton, pressRadio, tapMap } from '../../../../tests/support/userActions';
 
 const hydrant = buildServerObject();
-const pipe = buildServerObject({
-  layerId: `${PROJECT_ID}.pipes`,
-  geometry: { type: 'LineString', coordinates: [buildPosition(-50, 40), buildPosition(50, 40)] },
-  attributes: { code: 'P-1' },
-});
+const pipe = buildPipe('P-1', [-50, 40], [50, 40]);
 const zoneRing = [buildPosition(0, -10), buildPosition(20, -40), buildPosition(-20, -40), buildPosition(0, -10)];
 const zone = buildServerObject({
   layerId: `${PROJECT_ID}.zones`,
@@ -33,11 +29,6 @@ async function linkPipe() {
   await screen.findByRole('button', { name: 'Unlink P-1' });
 }
 
-async function tapMap(position) {
-  const map = await screen.findByTestId('map-view');
-  await act(async () => fireEvent(map, 'press', buildMapPressEvent(position)));
-}
-
 async function saveAndListLinks(app) {
   await pressButton('Save');
   await waitForFormToClose(app);
@@ -52,6 +43,16 @@ test('lists only nearby objects of the allowed layers', async () => {
   expect(await screen.findByRole('radio')).toHaveTextContent(/P-1Pipes · 40 m away/);
 });
 
+test('lists an object at the end of a long line as touching it', async () => {
+  const longPipe = buildPipe('P-2', [0, 0], [600, 0]);
+  const layers = [HYDRANTS, { ...PIPES, relationTargets: [HYDRANTS.id] }];
+  await renderEditForm(await createTestApp({ layers, objects: [hydrant, longPipe] }), longPipe.serverId);
+
+  await pressButton('Link object');
+
+  expect(await screen.findByRole('radio')).toHaveTextContent(/H-1Hydrants · 0 m away/);
+});
+
 test('says when nothing is nearby', async () => {
   await openHydrantForm({ objects: [hydrant] });
 
@@ -64,7 +65,7 @@ test('selects the object under a tap', async () => {
   await openHydrantForm();
   await pressButton('Link object');
 
-  await tapMap(buildPosition(20, 40));
+  await tapMap([20, 40]);
 
   expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent(/P-1/);
 });
@@ -73,7 +74,7 @@ test('rejects a link from an object to itself', async () => {
   await openHydrantForm();
   await pressButton('Link object');
 
-  await tapMap(hydrant.geometry.coordinates);
+  await tapMap([0, 0]);
 
   expect(await screen.findByText('An object cannot be linked to itself.')).toBeOnTheScreen();
 });

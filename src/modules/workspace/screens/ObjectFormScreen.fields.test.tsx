@@ -5,15 +5,13 @@ import { buildServerObject } from '../../../../tests/support/apiBuilders';
 import {
   buildLayersWithFields,
   listPendingObjects,
-  pressButton,
-  pressRadio,
   renderEditForm,
   renderNewForm,
   saveAndListPendingObjects,
-  typeText,
 } from '../../../../tests/support/renderForm';
 import { createTestApp } from '../../../../tests/support/renderScreen';
 import { buildField } from '../../../../tests/support/server/testLayers';
+import { pressButton, pressRadio, typeText } from '../../../../tests/support/userActions';
 import { getToday } from '../../objects/utils/attributeDefaults';
 import * as fieldMessages from '../../objects/utils/fieldMessages';
 

@@ -1,24 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildServerObject } from '../../../../tests/support/apiBuilders';
+import { buildServerObject, JPEG_BYTES } from '../../../../tests/support/apiBuilders';
 import {
-  JPEG_BYTES,
+  openFilledForm,
   prepareCameraPhoto,
-  pressButton,
   renderEditForm,
-  renderNewForm,
   saveAndListPendingObjects,
-  typeText,
 } from '../../../../tests/support/renderForm';
 import { createTestApp } from '../../../../tests/support/renderScreen';
+import { pressButton } from '../../../../tests/support/userActions';
 import { MAX_PHOTO_BYTES } from '../../../config/limits';
-
-async function openFilledForm() {
-  const app = await createTestApp();
-  await renderNewForm(app);
-  await typeText('Code, required', 'H-9');
-  return app;
-}
 
 async function openFormWithPhotos(photoCount) {
   const object = buildServerObject({

@@ -1,24 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildObjectInput, buildServerObject } from '../../../../tests/support/apiBuilders';
+import { buildObjectInput, buildServerObject, HYDRANTS } from '../../../../tests/support/apiBuilders';
 import {
-  HYDRANT_LAYER_ID,
   listPendingObjects,
-  pressButton,
+  openFilledForm,
   renderEditForm,
-  renderNewForm,
   saveAndListPendingObjects,
-  typeText,
   waitForFormToClose,
 } from '../../../../tests/support/renderForm';
 import { createTestApp } from '../../../../tests/support/renderScreen';
-
-async function openFilledForm() {
-  const app = await createTestApp();
-  await renderNewForm(app);
-  await typeText('Code, required', 'H-9');
-  return app;
-}
+import { pressButton } from '../../../../tests/support/userActions';
 
 async function openSyncedObject() {
   const object = buildServerObject();
@@ -74,7 +65,7 @@ describe('saving', () => {
     await pressButton('Save and add another');
     await waitForFormToClose(app);
 
-    expect(app.store.getState().drawingSession).toMatchObject({ layer: { id: HYDRANT_LAYER_ID } });
+    expect(app.store.getState().drawingSession).toMatchObject({ layer: { id: HYDRANTS.id } });
   });
 
   test('leaves a synced object synced when nothing was changed', async () => {

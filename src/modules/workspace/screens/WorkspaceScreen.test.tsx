@@ -1,18 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
 
-import { buildMapPressEvent } from '../../../../tests/support/fakeMap';
-import { buildHydrant, buildZone, HYDRANTS, saveObject } from '../../../../tests/support/mapFixtures';
-import { getPosition } from '../../../../tests/support/mapGeometry';
+import { buildHydrant, buildZone, HYDRANTS } from '../../../../tests/support/apiBuilders';
 import { listMarkerIds, renderWorkspace } from '../../../../tests/support/renderWorkspace';
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function tapMap(offset) {
-  fireEvent(screen.getByTestId('map-view'), 'press', buildMapPressEvent(getPosition(offset)));
-}
+import { saveObject } from '../../../../tests/support/testAccount';
+import { pressButton, tapMap } from '../../../../tests/support/userActions';
 
 async function renderWithPendingHydrant() {
   const app = await renderWorkspace({}, ({ services }) => saveObject(services, buildHydrant('H-1', [20, 0])));
@@ -57,7 +49,7 @@ describe('taps', () => {
   test('open the only object under them', async () => {
     await renderWorkspace({ objects });
 
-    tapMap([-30, 0]);
+    await tapMap([-30, 0]);
 
     expect(await screen.findByRole('heading', { name: 'Z-1' })).toBeTruthy();
   });
@@ -65,17 +57,17 @@ describe('taps', () => {
   test('list several objects', async () => {
     await renderWorkspace({ objects });
 
-    tapMap([20, 0]);
+    await tapMap([20, 0]);
 
     expect(await screen.findByText('2 objects here')).toBeTruthy();
   });
 
   test('on empty ground close the sheet', async () => {
     await renderWorkspace({ objects });
-    tapMap([-30, 0]);
+    await tapMap([-30, 0]);
     await screen.findByTestId('object-sheet');
 
-    tapMap([120, 120]);
+    await tapMap([120, 120]);
 
     await waitFor(() => expect(screen.queryByTestId('object-sheet')).not.toBeOnTheScreen());
   });
@@ -88,7 +80,7 @@ describe('toolbar', () => {
   ])('explains why %s is disabled offline', async (name, tooltip) => {
     await renderWorkspace({}, async ({ store }) => store.setState({ isOnline: false }));
 
-    pressButton(name);
+    await pressButton(name);
 
     expect(await screen.findByText(tooltip)).toBeTruthy();
   });
@@ -104,7 +96,7 @@ describe('toolbar', () => {
   test('adds nothing once the licence has expired', async () => {
     await renderWorkspace({}, async ({ store }) => store.setState({ isReadOnly: true }));
 
-    pressButton('Add');
+    await pressButton('Add');
 
     expect(screen.queryByTestId('layer-chooser')).toBeNull();
   });
@@ -112,7 +104,7 @@ describe('toolbar', () => {
   test('says which geometry types have no layer', async () => {
     await renderWorkspace({ layers: [HYDRANTS] });
 
-    pressButton('Add');
+    await pressButton('Add');
 
     expect(screen.getAllByText(/^This project has no (line|polygon) layer/)).toHaveLength(2);
   });
@@ -122,8 +114,8 @@ describe('toolbar', () => {
       services.keyValues.set('hiddenLayers/water', [HYDRANTS.id]),
     );
 
-    pressButton('Add');
-    pressButton('Hydrants');
+    await pressButton('Add');
+    await pressButton('Hydrants');
 
     await waitFor(() => expect(listMarkerIds()).toContain('object-marker'));
   });
@@ -158,7 +150,7 @@ describe('GPS', () => {
     const { platform } = await renderWorkspace();
     act(() => platform.location.emitFix({ longitude: 11.101 }));
 
-    pressButton('Centre on my position');
+    await pressButton('Centre on my position');
 
     expect(platform.mapHandle.animateToRegion.mock.lastCall[0].longitude).toBeCloseTo(11.101, 6);
   });
@@ -177,7 +169,7 @@ describe('GPS', () => {
 test('closes the object list with the back button', async () => {
   await renderWorkspace();
   const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-  pressButton('Object list');
+  await pressButton('Object list');
   await screen.findByText('No objects yet');
 
   act(() => void addBackListener.mock.lastCall[1]());
@@ -189,7 +181,7 @@ test('retries a failed address search', async () => {
   const { services } = await renderWorkspace();
   const address = { label: 'Via Roma 1', longitude: 11.1, latitude: 46.05 };
   jest.spyOn(services.api, 'searchAddresses').mockRejectedValueOnce(new Error('timeout')).mockResolvedValue([address]);
-  pressButton('Address');
+  await pressButton('Address');
   fireEvent.changeText(screen.getByRole('searchbox'), 'roma');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));

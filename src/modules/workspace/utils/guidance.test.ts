@@ -1,8 +1,8 @@
-import { buildLine, buildPoint, buildPolygon, getPosition } from '../../../../tests/support/mapGeometry';
+import { buildLine, buildPoint, buildPolygon, buildPosition } from '../../../../tests/support/geometryBuilders';
 import { computeGuidance } from './guidance';
 
 function guideFromCenter(target, accuracyMeters = 3) {
-  const [longitude, latitude] = getPosition([0, 0]);
+  const [longitude, latitude] = buildPosition(0, 0);
   return computeGuidance({ longitude, latitude, accuracyMeters, measuredAtMs: 0 }, target, 10);
 }
 

@@ -1,5 +1,5 @@
-import { buildServerProject, PROJECT_ID } from '../../../../tests/support/apiBuilders';
-import { buildHydrant, createServicesWithObjects, HYDRANTS } from '../../../../tests/support/mapFixtures';
+import { buildHydrant, buildServerProject, HYDRANTS, PROJECT_ID } from '../../../../tests/support/apiBuilders';
+import { createServicesWithObjects } from '../../../../tests/support/testAccount';
 
 function readIndexRows({ database }) {
   const tables = ['object_clusters', 'object_choices', 'object_terms'];

@@ -1,16 +1,21 @@
 // Geometries for tests, given as `[east, north]` offsets in metres from the centre of the test project.
-import { buildPosition } from './drawingBuilders';
+import { computeDestination } from '../../src/utils/geodesy';
+import { roundPosition } from '../../src/utils/planarGeometry';
+import type { CoordinatePair } from '../../src/utils/positions';
+import { TEST_CENTER } from './server/testLayers';
 
-export function getPosition([east, north]: number[]) {
-  return buildPosition(east, north) as [number, number];
+export function buildPosition(eastMeters, northMeters) {
+  const [longitude] = computeDestination(TEST_CENTER, 90, eastMeters);
+  const [, latitude] = computeDestination(TEST_CENTER, 0, northMeters);
+  return roundPosition([longitude, latitude]) as CoordinatePair;
 }
 
 export function buildPoint(offset: number[]) {
-  return { type: 'Point', coordinates: getPosition(offset) };
+  return { type: 'Point', coordinates: buildPosition(...offset) };
 }
 
 export function buildLine(...offsets: number[][]) {
-  return { type: 'LineString', coordinates: offsets.map(getPosition) };
+  return { type: 'LineString', coordinates: offsets.map((offset) => buildPosition(...offset)) };
 }
 
 /** Each ring is a square around the centre, given by half its side. */
@@ -22,7 +27,7 @@ export function buildPolygon(...halfSides: number[]) {
     [-1, 1],
     [-1, -1],
   ];
-  const coordinates = halfSides.map((half) => corners.map(([east, north]) => getPosition([east * half, north * half])));
+  const coordinates = halfSides.map((half) => corners.map(([east, north]) => buildPosition(east * half, north * half)));
   return { type: 'Polygon', coordinates };
 }
 
