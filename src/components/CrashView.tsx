@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../config/theme';
+import { colors } from '../config/theme';
 import { Button, EmptyState } from '../modules/common/components';
 
 interface CrashViewProps {
@@ -14,7 +14,7 @@ export default function CrashView({ onRestart }: CrashViewProps) {
   return (
     <View style={styles.page}>
       <EmptyState icon="build" tone="warning" title={t('common.crash.title')} message={t('common.crash.message')}>
-        <Button icon="refresh" label={t('common.crash.restart')} onPress={onRestart} style={styles.button} />
+        <Button icon="refresh" label={t('common.crash.restart')} onPress={onRestart} />
       </EmptyState>
     </View>
   );
@@ -22,5 +22,4 @@ export default function CrashView({ onRestart }: CrashViewProps) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  button: { paddingHorizontal: spacing.xxxl },
 });

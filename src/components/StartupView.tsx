@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -10,6 +11,7 @@ export default function StartupView() {
 
   return (
     <View style={styles.page}>
+      <StatusBar style="light" />
       <Logo size={160} />
       <ActivityIndicator color={colors.onAccent} aria-label={t('common.loading')} style={styles.spinner} />
     </View>

@@ -29,7 +29,7 @@ export default function EmptyState({ icon, title, message, tone = 'info', childr
           </AppText>
         )}
       </View>
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </View>
   );
 }
@@ -37,5 +37,6 @@ export default function EmptyState({ icon, title, message, tone = 'info', childr
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
   texts: { gap: spacing.sm },
+  action: { minWidth: 160, maxWidth: '100%', marginTop: spacing.xs },
   centered: { textAlign: 'center' },
 });

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { colors } from '../../../config/theme';
 import { useAccount } from '../../../store/hooks';
 import { getLastLicensedDate } from '../../auth/utils/licence';
-import { Card, InitialsAvatar, ListRow } from '../../common/components';
+import { AppText, Card, Divider, InitialsAvatar, ListRow } from '../../common/components';
 import { useFormat } from '../../common/hooks/useFormat';
 
 export default function AccountCard() {
@@ -14,11 +16,16 @@ export default function AccountCard() {
 
   return (
     <Card>
-      <ListRow
-        leading={<InitialsAvatar name={user.displayName} />}
-        title={user.displayName}
-        subtitle={[role, user.email, licence].join('\n')}
-      />
+      <ListRow leading={<InitialsAvatar name={user.displayName} />} title={user.displayName} subtitle={role} />
+      <Divider />
+      <View>
+        <AppText variant="detail" color={colors.textSecondary}>
+          {user.email}
+        </AppText>
+        <AppText variant="detail" color={colors.textSecondary}>
+          {licence}
+        </AppText>
+      </View>
     </Card>
   );
 }

@@ -60,7 +60,7 @@ export default function OfflineDataCard({ project, onChangeMapDetail }: OfflineD
         })}
       />
       {pendingCount > 0 && (
-        <Banner tone="info" icon="cloud-upload" message={t('settings.removalBlocked', { count: pendingCount })} />
+        <Banner tone="warning" icon="cloud-upload" message={t('settings.removalBlocked', { count: pendingCount })} />
       )}
       <View style={styles.actions}>
         {project.hasAccess && (
