@@ -1,5 +1,6 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
 import { encodePhoto } from '../../../src/platform/native/photoEncoder';
-import { photoSource as nativePhotoSource } from '../../../src/platform/native/photoSource';
 import type { PhotoSource } from '../../../src/platform/types';
 import { drawCameraPhoto } from './cameraPhoto';
 import { useDeviceState } from './deviceState';
@@ -13,6 +14,10 @@ export const photoSource: PhotoSource = {
     if (cameraState === 'suspended') return new Promise(() => {});
     return { status: 'picked', uris: [await encodePhoto(drawCameraPhoto(photoCount++))] };
   },
-  pickPhotos: nativePhotoSource.pickPhotos,
+  async pickPhotos(maxCount) {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: true });
+    const uris = await Promise.all((assets ?? []).slice(0, maxCount).map((asset) => encodePhoto(asset.uri)));
+    return { status: 'picked', uris };
+  },
   getPendingPhotoUris: async () => [],
 };
