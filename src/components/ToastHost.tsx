@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { colors, radius, shadows, spacing, tones } from '../config/theme';
+import { colors, radius, shadows, spacing, tones, TOUCH_TARGET } from '../config/theme';
 import { AppText, Icon, type IconName } from '../modules/common/components';
 import type { ToastTone } from '../modules/common/toasts';
 
@@ -70,10 +70,13 @@ const styles = StyleSheet.create({
   message: { flexShrink: 1 },
   tooltip: {
     pointerEvents: 'none',
+    alignSelf: 'stretch',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
     marginHorizontal: spacing.lg,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderRadius: radius.input,
+    borderRadius: radius.card,
     backgroundColor: colors.text,
   },
 });

@@ -29,9 +29,9 @@ export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
   return first[0] <= second[2] && first[2] >= second[0] && first[1] <= second[3] && first[3] >= second[1];
 }
 
-/** Grows `bounds` on every side by `ratio` times its width or height. */
-export function expandBounds([west, south, east, north]: Bounds, ratio: number): Bounds {
+/** Grows `bounds` on each side by `ratio` times its width, and by `latitudeRatio` times its height. */
+export function expandBounds([west, south, east, north]: Bounds, ratio: number, latitudeRatio = ratio): Bounds {
   const longitudeMargin = (east - west) * ratio;
-  const latitudeMargin = (north - south) * ratio;
+  const latitudeMargin = (north - south) * latitudeRatio;
   return [west - longitudeMargin, south - latitudeMargin, east + longitudeMargin, north + latitudeMargin];
 }

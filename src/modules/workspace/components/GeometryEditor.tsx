@@ -15,8 +15,9 @@ import { useVisibleLayers } from '../../map/hooks/useVisibleLayers';
 import type { MapCamera, Viewport } from '../../map/types';
 import type { PlacedGeometry } from '../../objects/types/objectForm';
 
-/** Leaves room for the top bar and the panel around a tall geometry. */
-const BOUNDS_MARGIN_RATIO = 0.8;
+const HORIZONTAL_MARGIN_RATIO = 0.4;
+/** Leaves room for the top bar and the panel. */
+const VERTICAL_MARGIN_RATIO = 1.2;
 
 interface GeometryEditorProps {
   project: Project;
@@ -42,7 +43,7 @@ export default function GeometryEditor({
     createEditingSession(layer, placement.geometry, placement.gpsAccuracyMeters),
   );
   const [initialBounds] = useState(() =>
-    expandBounds(computeBounds(getOutline(placement.geometry)), BOUNDS_MARGIN_RATIO),
+    expandBounds(computeBounds(getOutline(placement.geometry)), HORIZONTAL_MARGIN_RATIO, VERTICAL_MARGIN_RATIO),
   );
   const layers = useVisibleLayers(project.id);
   const filter = useMemo(() => ({ layers }), [layers]);
