@@ -25,6 +25,7 @@ test('download', async ({ phone, page, capture }) => {
 
   await selectMaxZoom(phone, 17);
   await captureDuring('**/schema', 'download-progress-layers');
+  await captureDuring('**/objects?*', 'download-progress-objects');
   await page.route('**/tiles/*/17/**', () => undefined);
   await startDownload(phone, phone.t('download.step.tiles'));
   await capture('download-progress-map');

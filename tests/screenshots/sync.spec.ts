@@ -1,9 +1,10 @@
-import { openEditForm } from '../support/browser/formFlows';
+import { getTextField, openEditForm, saveForm } from '../support/browser/formFlows';
+import { findObject } from '../support/browser/mapFlows';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
-import { expect, test } from '../support/browser/screenshotTest';
+import { DEMO_EMAILS, expect, test } from '../support/browser/screenshotTest';
 import { addHydrant, editPressure, openSyncTab, openTab, syncNow } from '../support/browser/syncFlows';
 import { copyDemoTiles } from '../support/server/demoTown';
-import { updateServerObject } from '../support/server/TestProject';
+import { listServerObjects, updateServerObject } from '../support/server/TestProject';
 
 const POSITIONS = [
   [11.0995, 46.05],
@@ -31,6 +32,30 @@ test('sync runs', async ({ phone, page, project, capture }) => {
   await page.route('**/attachments', (route) => capture('sync-running').then(() => route.continue()), { times: 1 });
   await syncNow(phone, 'upToDate');
   await capture('sync-ok');
+});
+
+test('nothing pending', async ({ phone, capture }) => {
+  await phone.signIn(DEMO_EMAILS.operator);
+  await openTab(phone, 'sync');
+  await capture('sync-nothing-pending');
+});
+
+test('a conflict in the demo town', async ({ phone, locale, capture }) => {
+  await signInAndOpenProject(phone, DEMO_EMAILS.operator, 'Rete idrica', 12);
+  await findObject(phone, 'IDR-0430');
+  await phone.tapButton(phone.t('objects.edit'));
+  await getTextField(phone, locale.startsWith('it') ? 'Pressione (bar)' : 'Pressure (bar)').fill('2');
+  await saveForm(phone);
+  const objects = await listServerObjects('rete-idrica');
+  const { id, attributes } = objects.find((object) => object.attributes.codice === 'IDR-0430');
+  // All variants share the demo town, so each one has to store a different value.
+  await updateServerObject(id, { attributes: { pressione: Math.ceil(attributes.pressione) + 1, tipo: 'parete' } });
+
+  await openSyncTab(phone);
+  await syncNow(phone, 'partial');
+  await capture('sync-demo-town');
+  await phone.tapButton(/^IDR-0430/);
+  await capture('conflict-demo-town');
 });
 
 test('conflicts, failures and the team', async ({ phone, project, capture }) => {
