@@ -14,6 +14,7 @@ export default {
   },
   neverRun: 'Sync sends your work and brings your team’s.',
   lastRun: 'Last sync {{time}}',
+  lastAttempt: 'Last attempt {{time}}',
   sentCount_one: '1 sent',
   sentCount_other: '{{count, number}} sent',
   failedCount_one: '1 failed',

@@ -16,6 +16,7 @@ export default {
   },
   neverRun: 'Invia il tuo lavoro e ricevi quello della squadra.',
   lastRun: 'Ultima: {{time}}',
+  lastAttempt: 'Ultimo tentativo: {{time}}',
   sentCount_one: '1 inviata',
   sentCount_other: '{{count, number}} inviate',
   failedCount_one: '1 errore',

@@ -38,7 +38,8 @@ export default function SyncStatusCard({ counts }: SyncStatusCardProps) {
     if (sent > 0) totals.push(t('sync.sentCount', { count: sent }));
     if (failed > 0) totals.push(t('sync.failedCount', { count: failed }));
     if (conflicts > 0) totals.push(t('sync.conflictCount', { count: conflicts }));
-    const timeText = t('sync.lastRun', { time: format.formatDateTime(finishedAt ?? startedAt) });
+    const time = format.formatDateTime(finishedAt ?? startedAt);
+    const timeText = headline === 'failed' ? t('sync.lastAttempt', { time }) : t('sync.lastRun', { time });
     return totals.length > 0 ? `${timeText}\n${totals.join(', ')}` : timeText;
   }
 
