@@ -44,7 +44,7 @@ export default function ToastHost() {
 
 function renderToast(tone: ToastTone, message: string | undefined) {
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, { backgroundColor: tones[tone].background }]}>
       <Icon name={TOAST_ICONS[tone]} color={tones[tone].color} />
       <AppText variant="label" style={styles.message}>
         {message}
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   // Both let taps through, so a message never blocks the control under it.
   toast: {
     pointerEvents: 'none',
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -64,7 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
-    backgroundColor: colors.card,
     ...shadows.floating,
   },
   message: { flexShrink: 1 },

@@ -48,10 +48,11 @@ test('loss of access', async ({ phone, page, project, capture }) => {
   await addHydrant(phone, 'IDR-0412', TEST_CENTER);
   await closeProject(phone);
   await openTab(phone, 'settings');
-  await phone.getButton(phone.t('settings.removeOfflineData')).click();
-  await capture('settings-removal-blocked');
   await phone.tapButton(phone.t('auth.signOut'));
   await capture('settings-sign-out-pending');
+  await phone.tapButton(phone.t('common.cancel'));
+  await phone.getButton(phone.t('settings.removeOfflineData')).click();
+  await capture('settings-removal-blocked');
 
   await project.apply({ members: [] });
   await phone.launch();
@@ -86,6 +87,7 @@ test('projects and settings', async ({ phone, page, capture }) => {
   await phone.signIn(DEMO_EMAILS.lead);
   await expect(phone.getText('Rete idrica')).toBeVisible();
   await openTab(phone, 'settings');
+  await phone.getButton(phone.t('auth.signOut')).scrollIntoViewIfNeeded();
   await capture('settings-no-offline-data');
   await openTab(phone, 'projects');
   await downloadProject(phone, 'Rete idrica');
@@ -103,6 +105,7 @@ test('projects and settings', async ({ phone, page, capture }) => {
 
   await phone.goOnline();
   await openTab(phone, 'settings');
+  await phone.getText(DEMO_EMAILS.lead).scrollIntoViewIfNeeded();
   await capture('settings-large-text');
   await phone.setDevice({ fontScale: 1 });
   await capture('settings');

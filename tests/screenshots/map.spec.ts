@@ -61,12 +61,12 @@ test.describe('on the water network', () => {
     await capture('map-large-text');
     await phone.setDevice({ fontScale: 1 });
 
-    await phone.tapButton(phone.t('map.toolbar.address'));
-    await capture('address-offline-tooltip');
-
-    await phone.goOnline();
     await phone.setCamera(buildPosition(1050, 0), ZOOM);
     await capture('map-outside-project');
+
+    await phone.setCamera(CENTER, ZOOM);
+    await phone.tapButton(phone.t('map.toolbar.address'));
+    await capture('address-offline-tooltip');
   });
 
   test('GPS states', async ({ phone, capture }) => {

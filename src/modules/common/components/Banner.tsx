@@ -29,7 +29,7 @@ export default function Banner({ tone, icon, title, message, children }: BannerP
         <AppText variant="detail" color={color}>
           {message}
         </AppText>
-        {children}
+        {children ? <View style={styles.footer}>{children}</View> : null}
       </View>
     </View>
   );
@@ -38,4 +38,5 @@ export default function Banner({ tone, icon, title, message, children }: BannerP
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, borderRadius: radius.card },
   content: { flex: 1, gap: spacing.xs },
+  footer: { gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -12,7 +12,7 @@ import OfflineMap from '../../map/components/OfflineMap';
 import { selectZoomLevels } from '../utils/downloadEstimate';
 
 const HEIGHT_RATIO = 0.29;
-const EXTENT_MARGIN_RATIO = 0.15;
+const EXTENT_MARGIN_RATIO = 0.07;
 
 type OverviewTiles = { path: string; zoomMax: number };
 

@@ -27,6 +27,7 @@ export class ProjectDataService {
     return this.context.changes.runThrottled(async () => {
       try {
         await refreshSchema(this.context, projectId, options.signal);
+        options.onProgress?.(0);
         await this.pull.pullProject(projectId, options);
       } catch (error) {
         await this.removeIncompleteDownloads(projectId).catch(console.warn);

@@ -17,7 +17,7 @@ import type { PlacedGeometry } from '../../objects/types/objectForm';
 
 const HORIZONTAL_MARGIN_RATIO = 0.4;
 /** Leaves room for the top bar and the panel. */
-const VERTICAL_MARGIN_RATIO = 1.2;
+const VERTICAL_MARGIN_RATIO = 1.5;
 
 interface GeometryEditorProps {
   project: Project;
