@@ -6,6 +6,7 @@ import type { ConflictDetails, ConflictSide, LayerColor } from '../../../types/d
 import { computeBounds, getOutline } from '../../../utils/bounds';
 import { AppText } from '../../common/components';
 import GeometryShape from '../../map/components/GeometryShape';
+import MapAttribution from '../../map/components/MapAttribution';
 import OfflineMap from '../../map/components/OfflineMap';
 import { useTilePackage } from '../../map/hooks/useTilePackage';
 
@@ -34,6 +35,7 @@ export default function ConflictMap({ details }: ConflictMapProps) {
           ))}
         </OfflineMap>
       )}
+      <View style={styles.attribution}>{tiles && <MapAttribution text={tiles.attribution} />}</View>
       <View style={styles.legend}>
         {SIDES.map(({ side, color }) => (
           <View key={side} style={styles.legendEntry}>
@@ -48,6 +50,7 @@ export default function ConflictMap({ details }: ConflictMapProps) {
 
 const styles = StyleSheet.create({
   frame: { height: 168, borderRadius: radius.input, backgroundColor: colors.control, overflow: 'hidden' },
+  attribution: { position: 'absolute', right: 0, bottom: 0 },
   legend: {
     position: 'absolute',
     top: spacing.sm,
