@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, Platform, ScrollView, View } from 'react-native';
 
-import { buildServerObject } from '../../../../tests/support/apiBuilders';
+import { buildServerObject, HYDRANTS } from '../../../../tests/support/apiBuilders';
 import {
   buildLayersWithFields,
   listPendingObjects,
@@ -183,6 +183,22 @@ test('renders no other field for a keystroke in a form of 50 fields', async () =
   await typeText('Field 7', 'ab');
 
   expect(new Set(getFieldHint.mock.calls.map(([field]) => field.key))).toEqual(new Set(['key7']));
+});
+
+test('renders no field again when an unchanged layer is read after the form has opened', async () => {
+  const app = await createTestApp();
+  const layer = await app.services.layers.get(HYDRANTS.id);
+  let resolveLayer;
+  const secondRead = new Promise((resolve) => (resolveLayer = resolve));
+  jest.spyOn(app.services.layers, 'get').mockResolvedValueOnce(layer).mockReturnValue(secondRead);
+  await renderNewForm(app);
+  await typeText('Notes', 'a');
+  const getFieldHint = jest.spyOn(fieldMessages, 'getFieldHint').mockClear();
+
+  await act(async () => resolveLayer(JSON.parse(JSON.stringify(layer))));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+
+  expect(getFieldHint).not.toHaveBeenCalled();
 });
 
 test('renders no other field for a keystroke that corrects an error', async () => {

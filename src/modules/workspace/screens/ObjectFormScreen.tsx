@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { RootScreenProps } from '../../../types/navigation';
@@ -15,7 +16,11 @@ export default function ObjectFormScreen({ navigation, route }: RootScreenProps<
   // A sync can change the schema while the form is open, and the save is checked against the new one.
   const currentLayer = useLayer(session?.layer.id);
 
-  if (session) return <ObjectForm session={{ ...session, layer: currentLayer ?? session.layer }} results={params} />;
+  if (session) {
+    // Unchanged fields keep their identity, or the arrival of `currentLayer` would render each of them again.
+    const layer = replaceEqualDeep(session.layer, currentLayer ?? session.layer);
+    return <ObjectForm session={{ ...session, layer }} results={params} />;
+  }
   return (
     <Screen
       title={params.mode === 'edit' ? t('form.editTitle') : t('form.newTitle')}
