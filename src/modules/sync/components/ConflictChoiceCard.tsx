@@ -81,9 +81,12 @@ export default function ConflictChoiceCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  sides: { flexDirection: 'row', gap: spacing.sm },
+  // The sides stack when their values do not fit beside each other.
+  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   side: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '45%',
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -95,5 +98,5 @@ const styles = StyleSheet.create({
   },
   readOnlySide: { borderColor: colors.control, backgroundColor: colors.control },
   selectedSide: { borderColor: colors.accent, backgroundColor: tones.info.background },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
