@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing, textStyles } from '../config/theme';
 import { Icon, KeepAwake, type IconName } from '../modules/common/components';
 import { usePendingCounts } from '../modules/common/hooks/usePendingCounts';
-import { useTrackRecovery } from '../modules/drawing/hooks/useTrackRecovery';
+import { useDrawingRecovery } from '../modules/drawing/hooks/useDrawingRecovery';
 import { useFormRecovery } from '../modules/objects/hooks/useFormRecovery';
 import ProjectListScreen from '../modules/projects/screens/ProjectListScreen';
 import SettingsScreen from '../modules/settings/screens/SettingsScreen';
@@ -24,7 +24,7 @@ export default function MainTabs() {
   const pendingCount = usePendingCounts()?.total ?? 0;
   const isSyncing = useAppStore((state) => state.syncProgress !== null);
   useFormRecovery();
-  useTrackRecovery();
+  useDrawingRecovery();
 
   return (
     <>

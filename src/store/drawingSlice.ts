@@ -1,16 +1,21 @@
 import { createDrawingSession, createMeasuringSession } from '../modules/drawing/rules/sessionFactories';
-import { replaceTrackRecord } from '../modules/drawing/services/trackRecovery';
+import { replaceDrawingRecord } from '../modules/drawing/services/drawingRecovery';
 import type { DrawingLayer, DrawingSession, SessionUpdater } from '../modules/drawing/types/drawingSession';
 import type { SliceCreator } from './types';
 
 export interface DrawingSlice {
   /** The workspace's drawing or measurement. A drawing stays here while its form is open. */
   drawingSession: DrawingSession | null;
+  /** A copy of the open geometry editor's session, for the recovery record of the form under it. */
+  editingSession: DrawingSession | null;
   startDrawing(layer: DrawingLayer): void;
   startMeasuring(): void;
   resumeDrawing(session: DrawingSession): void;
   updateDrawing(updater: SessionUpdater): void;
+  /** Stores the drawing, so that it reopens after the user has signed in again. */
+  interruptDrawing(): void;
   clearDrawing(): void;
+  setEditingSession(session: DrawingSession | null): void;
 }
 
 export const createDrawingSlice: SliceCreator<DrawingSlice> = () => (set, get) => {
@@ -18,11 +23,12 @@ export const createDrawingSlice: SliceCreator<DrawingSlice> = () => (set, get) =
     const { account, drawingSession: previousSession } = get();
     set({ drawingSession });
     // A failed write leaves the track in memory, and the next vertex writes all of it again.
-    if (account) replaceTrackRecord(account.services.recovery, previousSession, drawingSession).catch(console.warn);
+    if (account) replaceDrawingRecord(account.services.recovery, previousSession, drawingSession).catch(console.warn);
   };
 
   return {
     drawingSession: null,
+    editingSession: null,
     startDrawing: (layer) => setSession(createDrawingSession(layer)),
     startMeasuring: () => setSession(createMeasuringSession()),
     resumeDrawing: setSession,
@@ -30,6 +36,8 @@ export const createDrawingSlice: SliceCreator<DrawingSlice> = () => (set, get) =
       const { drawingSession } = get();
       if (drawingSession) setSession(updater(drawingSession));
     },
+    interruptDrawing: () => get().updateDrawing((session) => ({ ...session, isInterrupted: true })),
     clearDrawing: () => setSession(null),
+    setEditingSession: (editingSession) => set({ editingSession }),
   };
 };

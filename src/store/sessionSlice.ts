@@ -41,11 +41,14 @@ export const createSessionSlice: SliceCreator<SessionSlice> =
       const { account } = get();
       if (account?.services !== services) return;
       const refusal = await sessionService.storeRefusal(account);
-      if (isCurrent(services)) set({ session: { status: 'licenceRefused', refusal } });
+      if (!isCurrent(services)) return;
+      get().interruptDrawing();
+      set({ session: { status: 'licenceRefused', refusal } });
     }
 
     function endSession(status: 'signedOut' | 'expired'): Promise<void> {
-      const { account, settings, isOnline } = get();
+      const { account, settings, isOnline, interruptDrawing } = get();
+      interruptDrawing();
       // Every other slice describes the account's work, which the next user of the phone must not see.
       set({ ...store.getInitialState(), settings, isOnline, session: { status } });
       if (account) signOutCompletion = sessionService.signOut(account.services);

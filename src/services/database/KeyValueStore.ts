@@ -1,7 +1,7 @@
 import type { Database } from './Database';
 
 /** A recovery record holds work in progress that has to survive the end of the process. */
-export type RecoveryKind = 'form' | 'track';
+export type RecoveryKind = 'form' | 'drawing';
 
 /** Selects every string in a recovery record, which includes the ids of the object and photos that it needs. */
 export const RECOVERY_IDS_QUERY = `

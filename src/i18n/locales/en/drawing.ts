@@ -59,7 +59,7 @@ export default {
     duplicateVertex: 'There is already a vertex here.',
     outsideExtent: 'More than 1 km outside the project area. You can still continue.',
     recording: 'Recording. Keep the app open while you walk.',
-    trackRecovered: 'The app closed while recording. Your track was recovered.',
+    recovered: 'Your unfinished drawing was recovered.',
     selectVertex: 'Tap a vertex to move it, or + to insert one.',
     moveVertex: 'Tap the new position, or use the crosshair or GPS.',
     denied: 'Allow location access in the phone’s settings to use GPS.',

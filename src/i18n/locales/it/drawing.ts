@@ -61,7 +61,7 @@ export default {
     duplicateVertex: 'Qui c’è già un vertice.',
     outsideExtent: 'Oltre 1 km fuori dall’area del progetto. Puoi proseguire comunque.',
     recording: 'Rilievo in corso. Tieni aperta l’app mentre cammini.',
-    trackRecovered: 'L’app si è chiusa durante il rilievo. Il tracciato è stato recuperato.',
+    recovered: 'Il disegno non finito è stato recuperato.',
     selectVertex: 'Tocca un vertice per spostarlo, o + per inserirne uno.',
     moveVertex: 'Tocca la nuova posizione, o usa il mirino o il GPS.',
     denied: 'Per usare il GPS, consenti la posizione nelle impostazioni del telefono.',

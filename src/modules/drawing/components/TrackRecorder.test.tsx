@@ -6,7 +6,7 @@ import { buildSession, buildVertex } from '../../../../tests/support/drawingBuil
 import { emitFix, getDrawnVertices, renderDrawing } from '../../../../tests/support/drawingScreen';
 import { createTestApp } from '../../../../tests/support/renderScreen';
 import { pressButton, tapMap } from '../../../../tests/support/userActions';
-import { readRecoveredTrack, replaceTrackRecord } from '../services/trackRecovery';
+import { readRecoveredDrawing, replaceDrawingRecord } from '../services/drawingRecovery';
 
 jest.mock('expo-keep-awake');
 
@@ -24,7 +24,7 @@ async function recordTrack() {
 async function createAppWithTrackRecord() {
   const app = await createTestApp();
   const layer = await app.services.layers.get(`${PROJECT_ID}.pipes`);
-  await replaceTrackRecord(app.services.recovery, null, buildSession('line', TRACK, { layer, hasTrack: true }));
+  await replaceDrawingRecord(app.services.recovery, null, buildSession('line', TRACK, { layer, hasTrack: true }));
   return app;
 }
 
@@ -72,7 +72,7 @@ test('a finished track ignores fixes while its form is open', async () => {
 test('the recovery record holds the track', async () => {
   const app = await recordTrack();
 
-  expect((await readRecoveredTrack(app.services.recovery)).rings).toEqual([TRACK]);
+  expect((await readRecoveredDrawing(app.services.recovery)).rings).toEqual([TRACK]);
 });
 
 test('ending the drawing deletes the recovery record', async () => {
@@ -80,7 +80,7 @@ test('ending the drawing deletes the recovery record', async () => {
 
   await act(async () => app.store.getState().clearDrawing());
 
-  expect(await readRecoveredTrack(app.services.recovery)).toBeNull();
+  expect(await readRecoveredDrawing(app.services.recovery)).toBeNull();
 });
 
 test('a drawing made by hand has no recovery record', async () => {
@@ -88,7 +88,7 @@ test('a drawing made by hand has no recovery record', async () => {
 
   await tapMap([0, 0], [10, 0]);
 
-  expect(await readRecoveredTrack(app.services.recovery)).toBeNull();
+  expect(await readRecoveredDrawing(app.services.recovery)).toBeNull();
 });
 
 test('a launch with a recovery record reopens the track, paused', async () => {

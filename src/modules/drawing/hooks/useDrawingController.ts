@@ -28,7 +28,7 @@ export function useDrawingController({ onFinish, onClose, ...options }: DrawingC
 
   const updateSession = (updater: SessionUpdater): void => {
     setRejection(null);
-    options.updateSession((current) => ({ ...updater(current), isRecovered: false }));
+    options.updateSession((current) => ({ ...updater(current), isInterrupted: false }));
   };
 
   const applyVertex = (vertex: Vertex): void => {

@@ -60,7 +60,7 @@ export function useDrawingNotice({ controller, session }: DrawingViewProps): Dra
   if (tool === 'record') {
     return extentWarning ?? { tone: 'success', icon: 'directions-walk', message: t('drawing.notices.recording') };
   }
-  if (session.isRecovered) return { tone: 'info', icon: 'restore', message: t('drawing.notices.trackRecovered') };
+  if (session.isInterrupted) return { tone: 'info', icon: 'restore', message: t('drawing.notices.recovered') };
   if (hasCrossingEdges) return describeRejection({ code: 'selfIntersection' });
   if (extentWarning) return extentWarning;
   if (tool !== 'edit') return null;

@@ -12,7 +12,7 @@ export function createMeasuringSession(): DrawingSession {
     selectedVertex: null,
     history: [],
     hasTrack: false,
-    isRecovered: false,
+    isInterrupted: false,
   };
 }
 

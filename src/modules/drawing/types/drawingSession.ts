@@ -35,8 +35,8 @@ export interface DrawingSession extends Sketch {
   history: Sketch[];
   /** Whether the `record` tool was used, in which case a recovery record covers the session. */
   hasTrack: boolean;
-  /** True from the recovery of a track until the user next changes it or the tool. */
-  isRecovered: boolean;
+  /** True from the end of the process or of the sign-in until the user next changes the sketch or the tool. */
+  isInterrupted: boolean;
 }
 
 export type SessionUpdater = (session: DrawingSession) => DrawingSession;

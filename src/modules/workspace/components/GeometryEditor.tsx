@@ -1,7 +1,8 @@
 import type { Position } from 'geojson';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppStore } from '../../../store/hooks';
 import type { Layer, Project } from '../../../types/domain';
 import { computeBounds, expandBounds, getOutline } from '../../../utils/bounds';
 import DrawingControls from '../../drawing/components/DrawingControls';
@@ -48,6 +49,12 @@ export default function GeometryEditor({
   const layers = useVisibleLayers(project.id);
   const filter = useMemo(() => ({ layers }), [layers]);
   const centerMap = (position: Position): void => cameraRef.current?.centerOn(position);
+
+  const setEditingSession = useAppStore((state) => state.setEditingSession);
+  useEffect(() => {
+    setEditingSession(session);
+    return () => setEditingSession(null);
+  }, [session, setEditingSession]);
 
   const controller = useDrawingController({
     project,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildServerObject, PROJECT_ID } from '../../../../tests/support/apiBuilders';
 import { emitFix, moveCamera } from '../../../../tests/support/drawingScreen';
@@ -88,6 +88,24 @@ test('discarding the changes returns to the form without a geometry', async () =
 
   expect(app.navigation.getCurrentRoute().name).toBe('ObjectForm');
   expect(app.navigation.getCurrentRoute().params.editedGeometry).toBeUndefined();
+});
+
+test('the end of the session stores the form with the edited geometry', async () => {
+  const app = await renderEditor('pipes', PIPE);
+  await tapMap([60, 0], [90, -20]);
+
+  act(() => app.store.setState({ session: { status: 'expired' } }));
+
+  const { placement } = await app.services.recovery.get('form');
+  expect(placement.geometry).toEqual(buildLine([0, 0], [90, -20], [60, 60]));
+});
+
+test('the end of the session stores no form for an unchanged geometry', async () => {
+  const app = await renderEditor('pipes', PIPE);
+
+  act(() => app.store.setState({ session: { status: 'expired' } }));
+
+  expect(await app.services.recovery.get('form')).toBeNull();
 });
 
 test('a line of 1,000 vertices mounts a bounded number of markers', async () => {
