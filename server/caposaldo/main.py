@@ -21,6 +21,7 @@ from caposaldo.core.settings import ApiSettings
 from caposaldo.core.storage import MediaStorage
 from caposaldo.objects.router import router as objects_router
 from caposaldo.ogc.router import router as ogc_router
+from caposaldo.project_list.router import router as project_list_router
 from caposaldo.projects.router import router as projects_router
 from caposaldo.relations.router import router as relations_router
 from caposaldo.search.router import router as search_router
@@ -35,6 +36,7 @@ PROTECTED_ROUTERS = [
     basemaps_router,
     attachments_router,
     relations_router,
+    project_list_router,
     projects_router,
     search_router,
     auth_router,

@@ -10,9 +10,6 @@ from caposaldo.objects.bbox import BoundingBox
 from caposaldo.objects.geometry import COORDINATE_DECIMALS
 from caposaldo.objects.schemas import ServerObject
 from caposaldo.objects.selection import prefer_single_index
-from caposaldo.projects.models import Project
-
-SIZE_SAMPLE_COUNT = 100
 
 # A row of feature_object as a ServerObject. Every text column goes through to_json, which escapes it.
 OBJECT_JSON = f"""concat(
@@ -61,14 +58,6 @@ _BBOX_PAGE = _PAGE.format(
     object_json=OBJECT_JSON,
     relation_json=_RELATION_JSON,
 )
-_AVERAGE_OBJECT_BYTES = f"""
-SELECT coalesce(avg(octet_length({OBJECT_JSON})), 0)::integer
-FROM generate_series(1, %(last_change_number)s::bigint, %(step)s::bigint) AS sample_number,
-LATERAL (
-    SELECT * FROM feature_object WHERE project_id = %(project_id)s AND change_number >= sample_number
-    ORDER BY change_number LIMIT 1
-) AS sample
-"""
 
 
 def read_object_page(session: Session, project_id: str, cursor: int, limit: int, bbox: BoundingBox | None) -> bytes:
@@ -89,14 +78,3 @@ def read_server_object(session: Session, object_id: UUID) -> ServerObject:
     statement = f"SELECT {OBJECT_JSON} FROM feature_object WHERE id = %(id)s"
     (document,) = fetch_encoded_row(session, statement, {"id": object_id})
     return ServerObject.model_validate_json(document)
-
-
-def estimate_object_bytes(session: Session, project: Project) -> int:
-    """Estimate the JSON size of all objects from an evenly spread sample."""
-    parameters = {
-        "project_id": project.id,
-        "last_change_number": project.last_change_number,
-        "step": project.last_change_number // SIZE_SAMPLE_COUNT + 1,
-    }
-    (average_bytes,) = fetch_encoded_row(session, _AVERAGE_OBJECT_BYTES, parameters)
-    return project.object_count * int(average_bytes)

@@ -1,22 +1,8 @@
-from datetime import datetime
 from uuid import UUID
 
 from caposaldo.core.schemas import CamelModel
 from caposaldo.projects.fields import FieldDefinition
 from caposaldo.projects.models import GeometryType, LayerColor
-
-
-class ProjectResponse(CamelModel):
-    id: str
-    org_id: str
-    name: str
-    description: str
-    extent: tuple[float, float, float, float]
-    """West, south, east and north in WGS 84 degrees."""
-    updated_at: datetime
-    object_count: int
-    object_bytes: int
-    """Estimated size of all objects as JSON."""
 
 
 class LayerResponse(CamelModel):

@@ -1,0 +1,1 @@
+"""A user's projects, each with the size of its download."""
