@@ -44,16 +44,17 @@ test('finds an edited object by its new text only', async () => {
 
   await saveObject(services, { ...hydrant, attributes: { code: 'NEW' } });
 
-  expect([await searchCodes(services, 'old'), await searchCodes(services, 'new')]).toEqual([[], ['NEW']]);
+  expect(await searchCodes(services, 'old')).toEqual([]);
+  expect(await searchCodes(services, 'new')).toEqual(['NEW']);
 });
 
-test('does not find an object that awaits deletion', async () => {
+test.each(['h', ''])('does not find an object that awaits deletion by the text %p', async (text) => {
   const hydrant = buildHydrant('H-1', [0, 0]);
   const services = await createServicesWithObjects([hydrant]);
 
   await services.objects.delete(hydrant.serverId);
 
-  expect([await searchCodes(services, 'h'), await searchCodes(services, '')]).toEqual([[], []]);
+  expect(await searchCodes(services, text)).toEqual([]);
 });
 
 test('filters by layer', async () => {
@@ -92,6 +93,14 @@ test('lists a long line that passes close by before points that are nearer than 
   ]);
 
   expect(await searchCodes(services, '', { limit: 2 })).toEqual(['P-1', 'H-1']);
+});
+
+test('finds the distant matches of a frequent word', async () => {
+  const buildRow = (code, northMeters) =>
+    Array.from({ length: 2100 }, (_, index) => buildHydrant(`${code}-${index}`, [index, northMeters]));
+  const services = await createServicesWithObjects([...buildRow('NEAR', 0), ...buildRow('FAR', 9000)]);
+
+  expect(await searchCodes(services, 'far', { limit: 2 })).toEqual(['FAR-0', 'FAR-1']);
 });
 
 describe('among thousands of objects', () => {
