@@ -1,8 +1,7 @@
-import { i18n } from '../i18n';
-import { Formatter } from './Formatter';
+import { getTextArguments } from '../../tests/support/textArguments';
 
-const english = new Formatter('en', i18n.getFixedT('en'));
-const italian = new Formatter('it', i18n.getFixedT('it'));
+const [english] = getTextArguments('en');
+const [italian] = getTextArguments('it');
 
 afterEach(() => jest.useRealTimers());
 

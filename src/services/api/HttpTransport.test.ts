@@ -51,7 +51,7 @@ test('refuses a 200 whose body fails the check of the request', async () => {
   expect(await send({ isExpectedBody: (body) => 'operationId' in body })).toMatchObject({ kind: 'unexpected' });
 });
 
-test('gives up after two attempts of 20 seconds without progress', async () => {
+test('fails after two attempts of 20 seconds without progress', async () => {
   const { adapter, send } = createTransport();
   const result = send();
 
@@ -76,7 +76,7 @@ test('lets an upload that keeps progressing exceed 20 seconds', async () => {
 test.each([
   ['seconds', { 'retry-after': '5' }],
   ['a date', { 'retry-after': 'Tue, 05 Jan 2027 10:00:05 GMT', date: 'Tue, 05 Jan 2027 10:00:00 GMT' }],
-])('retries after the pause that Retry-After gives as %s', async (_, headers) => {
+])('retries after the pause that Retry-After gives as %s', async (_description, headers) => {
   const { adapter, send } = createTransport({ status: 429, headers }, SUCCESS);
   const result = send();
 

@@ -38,14 +38,28 @@ test('a query does not see the rows of a transaction that later rolls back', asy
   expect(await query).toEqual([]);
 });
 
-test('only a commit that changes rows reports a change', async () => {
+test('a commit that changes rows reports a change', async () => {
+  const { database, onChange } = await openDatabase();
+
+  await database.transact((transaction) => insertKey(transaction, 'a'));
+
+  expect(onChange).toHaveBeenCalledTimes(1);
+});
+
+test('a commit that changes no row reports no change', async () => {
   const { database, onChange } = await openDatabase();
 
   await database.transact((transaction) => transaction.run('DELETE FROM key_values'));
-  await database.transact((transaction) => insertKey(transaction, 'a'), { isSilent: true });
-  await database.transact((transaction) => insertKey(transaction, 'b'));
 
-  expect(onChange).toHaveBeenCalledTimes(1);
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+test('a silent commit reports no change', async () => {
+  const { database, onChange } = await openDatabase();
+
+  await database.transact((transaction) => insertKey(transaction, 'a'), { isSilent: true });
+
+  expect(onChange).not.toHaveBeenCalled();
 });
 
 test('a rolled back transaction does not run its commit tasks', async () => {

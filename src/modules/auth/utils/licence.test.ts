@@ -23,6 +23,9 @@ test('a refused licence is inactive before its expiry', () => {
   expect(isLicenceActive(buildProfile({ isLicenceRefused: true }), Date.parse('2027-06-02T00:00:00Z'))).toBe(false);
 });
 
-test('the last licensed date does not depend on the time zone of the device', () => {
-  expect(getLastLicensedDate('2027-12-31T23:59:59Z')).toBe('2027-12-31');
-});
+test.each(['2027-12-31T23:59:59Z', '2028-01-01T00:59:59+01:00'])(
+  'the last licensed date of %s is its UTC date',
+  (expiry) => {
+    expect(getLastLicensedDate(expiry)).toBe('2027-12-31');
+  },
+);

@@ -72,7 +72,7 @@ describe('removeSelectedVertex', () => {
     expect(session).toMatchObject({ rings: [[A, C]], selectedVertex: null });
   });
 
-  test('leaves a polygon its last three vertices', () => {
+  test('keeps the last three vertices of a polygon', () => {
     expect(removeSelectedVertex(buildEditingSession('polygon', [A, B, C])).rings).toEqual([[A, B, C]]);
   });
 });
@@ -95,7 +95,7 @@ describe('undoLastChange', () => {
     expect(undoLastChange(buildEditingSession('line', [A, B, C])).rings).toEqual([[A, B, C]]);
   });
 
-  test('returns to adding when the last vertex goes', () => {
+  test('selects the add tool when it removes the only vertex', () => {
     expect(undoLastChange(buildSession('line', [A], { tool: 'edit' })).tool).toBe('add');
   });
 });

@@ -19,7 +19,11 @@ test.each([
   expect(completeSketch(geometryType, [vertices])).toEqual({ error: expectedError });
 });
 
-test('drops a vertex that was added twice, and closes the ring', () => {
+test('closes the ring of a polygon', () => {
+  expect(completeSketch('polygon', [[A, B, C]]).geometry.coordinates).toEqual([listPositions([A, B, C, A])]);
+});
+
+test('drops a vertex that was added twice', () => {
   const { geometry } = completeSketch('polygon', [[A, B, B, C]]);
 
   expect(geometry).toEqual({ type: 'Polygon', coordinates: [listPositions([A, B, C, A])] });

@@ -1,8 +1,8 @@
-import { buildPosition } from '../../../../tests/support/geometryBuilders';
+import { buildLine, buildPoint, buildPosition } from '../../../../tests/support/geometryBuilders';
 import { computeDistance } from '../../../utils/geodesy';
 import { findSnapTarget, getSnapRadiusMeters } from './snapping';
 
-const PIPE = { type: 'LineString', coordinates: [buildPosition(0, 0), buildPosition(100, 0)] };
+const PIPE = buildLine([0, 0], [100, 0]);
 
 test('snaps to the exact coordinates of a point', () => {
   const valve = { type: 'Point', coordinates: [11.100012345, 46.050006789] };
@@ -22,7 +22,7 @@ test('prefers a vertex to a nearer edge', () => {
 });
 
 test('prefers the nearer of two vertices', () => {
-  const valve = { type: 'Point', coordinates: buildPosition(3, 0) };
+  const valve = buildPoint([3, 0]);
 
   expect(findSnapTarget(buildPosition(2, 0), [PIPE, valve], 5).position).toEqual(valve.coordinates);
 });

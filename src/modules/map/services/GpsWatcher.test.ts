@@ -74,7 +74,7 @@ test('starts watching once location is turned on', async () => {
   expect(watches.size).toBe(1);
 });
 
-test('notices that location was turned off without an error', async () => {
+test('reports that location was turned off, although the watch gives no error', async () => {
   const { location, state, getWatch } = startWatcher();
   await jest.advanceTimersByTimeAsync(0);
   getWatch().onFix(FIX);
@@ -93,10 +93,11 @@ test('replaces a watch that ended with an error', async () => {
   failedWatch.onError();
   await jest.advanceTimersByTimeAsync(2000);
 
-  expect([watches.size, watches.has(failedWatch)]).toEqual([1, false]);
+  expect(watches.size).toBe(1);
+  expect(getWatch()).not.toBe(failedWatch);
 });
 
-test('forgets the position when no fix follows', async () => {
+test('clears the fix when no other follows for 10 s', async () => {
   const { state, getWatch } = startWatcher();
   await jest.advanceTimersByTimeAsync(0);
   getWatch().onFix(FIX);
@@ -111,14 +112,27 @@ test('does not watch without the permission', async () => {
 
   await jest.advanceTimersByTimeAsync(5000);
 
-  expect([state.availability, watches.size]).toEqual(['denied', 0]);
+  expect(state.availability).toBe('denied');
+  expect(watches.size).toBe(0);
 });
 
-test('leaves no watch when it is stopped while starting', async () => {
+test('leaves no watch when it is stopped during the availability check', async () => {
   const { watcher, watches } = startWatcher();
 
   watcher.stop();
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect(watches.size).toBe(0);
+});
+
+test('removes a watch that begins after it was stopped', async () => {
+  const { watcher, location } = startWatcher();
+  const unsubscribe = jest.fn();
+  location.watchPosition = () => new Promise((resolve) => setTimeout(resolve, 500, unsubscribe));
+  await jest.advanceTimersByTimeAsync(0);
+
+  watcher.stop();
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(unsubscribe).toHaveBeenCalledTimes(1);
 });

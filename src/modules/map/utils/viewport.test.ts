@@ -23,7 +23,9 @@ test('recovers the zoom from the region of a viewport', () => {
 test('fits bounds above a panel', () => {
   const viewport = fitViewportAbovePanel([11.09, 46.04, 11.1, 46.05], SIZE, 0.55, 18);
 
-  expect([isUnderPanel([11.09, 46.0401], viewport, 0.55), viewport.bounds[3] > 46.05]).toEqual([false, true]);
+  const [, , , northLatitude] = viewport.bounds;
+  expect(northLatitude).toBeGreaterThan(46.05);
+  expect(isUnderPanel([11.09, 46.0401], viewport, 0.55)).toBe(false);
 });
 
 test.each([

@@ -74,13 +74,22 @@ describe('save', () => {
     expect(await pendingChanges.getCounts()).toMatchObject({ total: 0 });
   });
 
-  test('shows a link on both objects, and does not add its reverse', async () => {
-    const { objects, pendingChanges, first, second, listLinkedIds } = await prepareServices();
+  test('shows a link on both objects', async () => {
+    const { objects, first, second, listLinkedIds } = await prepareServices();
 
     await objects.save({ ...first, addedLinkObjectIds: [second.localId] });
+
+    expect(await listLinkedIds(first)).toEqual([second.localId]);
+    expect(await listLinkedIds(second)).toEqual([first.localId]);
+  });
+
+  test('does not add the reverse of an existing link', async () => {
+    const { objects, pendingChanges, first, second, listLinkedIds } = await prepareServices();
+    await objects.save({ ...first, addedLinkObjectIds: [second.localId] });
+
     await objects.save({ ...second, addedLinkObjectIds: [first.localId] });
 
-    expect([await listLinkedIds(first), await listLinkedIds(second)]).toEqual([[second.localId], [first.localId]]);
+    expect(await listLinkedIds(second)).toEqual([first.localId]);
     expect(await pendingChanges.getCounts()).toMatchObject({ total: 1 });
   });
 });
@@ -96,15 +105,22 @@ describe('delete', () => {
     expect(await pendingChanges.getCounts()).toMatchObject({ total: 0 });
   });
 
-  test('hides a synced object and its links until the deletion is sent', async () => {
-    const { objects, pendingChanges, first, second, listLinkedIds } = await prepareServices();
-    await objects.save({ ...first, addedLinkObjectIds: [second.localId] });
+  test('hides a synced object while its deletion is pending', async () => {
+    const { objects, pendingChanges, first } = await prepareServices();
 
     await objects.delete(first.localId);
 
     expect(await objects.get(first.localId)).toBeNull();
-    expect(await listLinkedIds(second)).toEqual([]);
     expect(await pendingChanges.getCounts()).toMatchObject({ deletions: 1 });
+  });
+
+  test('hides the links of a synced object', async () => {
+    const { objects, first, second, listLinkedIds } = await prepareServices();
+    await objects.save({ ...first, addedLinkObjectIds: [second.localId] });
+
+    await objects.delete(first.localId);
+
+    expect(await listLinkedIds(second)).toEqual([]);
   });
 });
 

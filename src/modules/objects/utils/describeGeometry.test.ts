@@ -13,10 +13,10 @@ const point = { type: 'Point', coordinates: [11.1, 46.05] };
 const polygon = { type: 'Polygon', coordinates: [ring] };
 
 test.each([
-  [point, '46.05000, 11.10000'],
-  [{ type: 'LineString', coordinates: ring.slice(0, 3) }, '30 m'],
-  [polygon, '200 m²'],
-])('measures geometry %#', (geometry, expected) => {
+  ['the coordinates of a point', point, '46.05000, 11.10000'],
+  ['the length of a line', { type: 'LineString', coordinates: ring.slice(0, 3) }, '30 m'],
+  ['the area of a polygon', polygon, '200 m²'],
+])('writes %s', (_description, geometry, expected) => {
   const [format] = getTextArguments('en');
 
   expect(formatGeometryMeasure(geometry, format)).toBe(expected);

@@ -6,11 +6,11 @@ const pressure = buildField('pressure', 'Pressure', 'number', { min: 0.5, max: 1
 const code = buildField('code', 'Code', 'text', { maxLength: 5 });
 
 test.each([
-  [pressure, '0', 'Il valore minimo è 0,5.'],
-  [pressure, '17', 'Il valore massimo è 16.'],
-  [pressure, '1.234', 'Scrivi 1234 se sono migliaia, 1.2340 se sono decimali.'],
-  [code, 'IDR-0412', 'Testo troppo lungo: 8 caratteri su 5.'],
-])('states the values that the user needs to correct input %#', (field, input, expected) => {
+  ['0', pressure, 'Il valore minimo è 0,5.'],
+  ['17', pressure, 'Il valore massimo è 16.'],
+  ['1.234', pressure, 'Scrivi 1234 se sono migliaia, 1.2340 se sono decimali.'],
+  ['IDR-0412', code, 'Testo troppo lungo: 8 caratteri su 5.'],
+])('states the values that the user needs to correct the input %s', (input, field, expected) => {
   expect(getInputErrorMessage(field, input, ...getTextArguments('it'))).toBe(expected);
 });
 

@@ -21,6 +21,11 @@ test('preselects the side that changed each field', () => {
   const comparison = compareWithBase(buildContent({ pressure: 4 }), buildContent({ notes: 'Leaking' }));
 
   expect(comparison.preselection.fields).toEqual({ pressure: 'mine', notes: 'server' });
+});
+
+test('counts the fields that are equal on both sides', () => {
+  const comparison = compareWithBase(buildContent({ pressure: 4 }), buildContent({ notes: 'Leaking' }));
+
   expect(comparison.equalFieldCount).toBe(1);
 });
 
@@ -37,8 +42,12 @@ test('attributes every difference to both sides if the base is unknown', () => {
   expect(comparison.fields).toMatchObject([{ changedBy: 'both' }]);
 });
 
-test('takes a missing value for null, and 0 for a value', () => {
-  const comparison = compareWithBase(buildContent({ notes: null, pressure: 0 }), buildContent({ pressure: null }));
+test('treats a missing value as equal to null', () => {
+  expect(compareWithBase(buildContent({ notes: null }), buildContent()).fields).toEqual([]);
+});
+
+test('treats 0 as different from null', () => {
+  const comparison = compareWithBase(buildContent({ pressure: 0 }), buildContent({ pressure: null }));
 
   expect(comparison.fields.map(({ field }) => field.key)).toEqual(['pressure']);
 });
@@ -71,12 +80,22 @@ test('keeps the photos when both sides list the same ones', () => {
   expect(compareWithBase(content, content)).toMatchObject({ photos: [], preselection: { attachmentIds: ['kept'] } });
 });
 
-test('merges the selected values, taking the GPS accuracy with its geometry', () => {
-  const mine = buildContent({ pressure: null, notes: 'Mine' }, { gpsAccuracyMeters: 3 });
-  const server = buildContent({ notes: 'Server' }, { geometry: MOVED_POINT });
-  const selection = { fields: { pressure: 'mine', notes: 'server' }, geometry: 'server', attachmentIds: ['photo'] };
+test('merges the selected values and photos', () => {
+  const mine = buildContent({ pressure: null, notes: 'Mine' });
+  const server = buildContent({ notes: 'Server' });
+  const selection = { fields: { pressure: 'mine', notes: 'server' }, geometry: 'mine', attachmentIds: ['photo'] };
 
   expect(mergeVersions(mine, server, selection)).toEqual(
-    buildContent({ pressure: null, notes: 'Server' }, { geometry: MOVED_POINT, attachmentIds: ['photo'] }),
+    buildContent({ pressure: null, notes: 'Server' }, { attachmentIds: ['photo'] }),
   );
+});
+
+test.each(['mine', 'server'])('merges the geometry and the GPS accuracy of the side %s', (side) => {
+  const contents = {
+    mine: buildContent({}, { gpsAccuracyMeters: 3 }),
+    server: buildContent({}, { geometry: MOVED_POINT }),
+  };
+  const selection = { fields: {}, geometry: side, attachmentIds: [] };
+
+  expect(mergeVersions(contents.mine, contents.server, selection)).toEqual(contents[side]);
 });
