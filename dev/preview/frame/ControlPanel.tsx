@@ -25,14 +25,18 @@ export default function ControlPanel({ getAppWindow }: ControlPanelProps) {
 
   function handleMoveToMapCenter() {
     const appWindow = getAppWindow();
-    if (appWindow?.document.querySelector('.leaflet-container'))
+    if (appWindow?.document.querySelector('.leaflet-container')) {
       handleMove(appWindow.previewControl.getCamera().center);
+    }
   }
 
   return (
     <aside className="panel">
       <h1>Caposaldo</h1>
-      <p>The phone app in a browser. These controls stand in for the phone’s hardware.</p>
+      <p>
+        The phone app in a browser. These controls stand in for the phone’s hardware. Escape closes a sheet, a search or
+        a drawing, as Android’s back button does.
+      </p>
 
       <section>
         <label className="row">
