@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { MapViewProps } from 'react-native-maps';
 
 import type { MapViewHandle } from '../../../src/platform/types';
-import { fitCoordinates, getRegionCorners, NO_PADDING } from './camera';
+import { fitRegion } from './camera';
 import { LeafletContext, type LeafletContextValue } from './leafletContext';
 import { bindMapEvents } from './mapEvents';
 import { mountedMaps } from './mountedMaps';
@@ -32,11 +32,14 @@ function createLeafletMap(container: HTMLElement, props: MapViewProps): L.Map {
   });
   // A flight that keeps the zoom and ends within one frame would leave the layers at their old position.
   map.on('zoomend', () => map.fire('viewreset'));
-  fitCoordinates(map, getRegionCorners(props.initialRegion), props.mapPadding ?? NO_PADDING);
+  fitRegion(map, props.initialRegion);
   return map;
 }
 
-/** The `MapView` of react-native-maps, on Leaflet. As on a phone, children render once the map is ready. */
+/**
+ * The `MapView` of react-native-maps on Leaflet, limited to the props that the app passes.
+ * As on a phone, children render once the map is ready.
+ */
 export default function MapView({ ref, ...props }: MapViewProps & RefAttributes<MapViewHandle>) {
   const containerRef = useRef<HTMLDivElement>(null);
   const propsRef = useRef(props);
@@ -70,19 +73,18 @@ export default function MapView({ ref, ...props }: MapViewProps & RefAttributes<
   }, []);
 
   useEffect(() => {
-    if (!leaflet) return;
-    propsRef.current.onMapReady?.();
-    leaflet.map.fire('moveend');
+    leaflet?.map.fire('moveend');
   }, [leaflet]);
 
-  useImperativeHandle(ref, () => {
-    const getMapPadding = () => propsRef.current.mapPadding ?? NO_PADDING;
-    return {
+  useImperativeHandle(
+    ref,
+    () => ({
       animateToRegion(region, durationMs = DEFAULT_ANIMATION_MS) {
-        if (leaflet) fitCoordinates(leaflet.map, getRegionCorners(region), getMapPadding(), durationMs);
+        if (leaflet) fitRegion(leaflet.map, region, durationMs);
       },
-    };
-  }, [leaflet]);
+    }),
+    [leaflet],
+  );
 
   const { style, testID, accessibilityLabel, pointerEvents, onLayout, children } = props;
   return (

@@ -9,7 +9,7 @@ const DEFAULT_ANCHOR = { x: 0.5, y: 1 };
 /** Leaflet adds a marker's vertical pixel position to its offset, so one step has to exceed any screen height. */
 const Z_INDEX_STEP = 10_000;
 
-/** Draws `image` only; child views are not supported. */
+/** Draws `image` only, with no child views. A tap goes to the handlers of the map. */
 export default function Marker(props: MapMarkerProps) {
   const { coordinate, anchor = DEFAULT_ANCHOR, opacity = 1, zIndex = 0 } = props;
   // Metro resolves an image to its URI and size in the browser.
@@ -40,18 +40,11 @@ export default function Marker(props: MapMarkerProps) {
   }, [marker, opacity, zIndex]);
 
   useEffect(() => {
-    const createEvent = (action: string) =>
-      createMapEvent({ action, id: props.identifier, coordinate: fromLeafletLatLng(marker.getLatLng()) });
-    const handlers = {
-      click() {
-        const event = createEvent('marker-press');
-        props.onPress?.(event);
-        emitMarkerPress(event);
-      },
-    };
-    marker.on(handlers);
-    return () => void marker.off(handlers);
-  });
+    const handleClick = () =>
+      emitMarkerPress(createMapEvent({ action: 'marker-press', coordinate: fromLeafletLatLng(marker.getLatLng()) }));
+    marker.on('click', handleClick);
+    return () => void marker.off('click', handleClick);
+  }, [marker, emitMarkerPress]);
 
   return null;
 }

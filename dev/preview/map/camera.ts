@@ -1,9 +1,5 @@
 import L from 'leaflet';
-import type { EdgePadding, LatLng, Region } from 'react-native-maps';
-
-import { toLeafletLatLng } from './leafletContext';
-
-export const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
+import type { Region } from 'react-native-maps';
 
 /** Leaflet's own conversions round to whole pixels, which would move a vertex by up to a metre. */
 export function getLatLngAt(map: L.Map, point: L.PointExpression): L.LatLng {
@@ -14,11 +10,9 @@ export function getPointAt(map: L.Map, latLng: L.LatLngExpression): L.Point {
   return map.project(latLng).subtract(map.project(map.getCenter())).add(map.getSize().divideBy(2));
 }
 
-/** As on a phone, the region covers the view without its padding. */
-export function getRegion(map: L.Map, padding: EdgePadding): Region {
-  const size = map.getSize();
-  const northWest = getLatLngAt(map, [padding.left, padding.top]);
-  const southEast = getLatLngAt(map, [size.x - padding.right, size.y - padding.bottom]);
+export function getRegion(map: L.Map): Region {
+  const northWest = getLatLngAt(map, [0, 0]);
+  const southEast = getLatLngAt(map, map.getSize());
   return {
     latitude: (northWest.lat + southEast.lat) / 2,
     longitude: (northWest.lng + southEast.lng) / 2,
@@ -27,25 +21,18 @@ export function getRegion(map: L.Map, padding: EdgePadding): Region {
   };
 }
 
-export function getRegionCorners({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): LatLng[] {
-  return [-0.5, 0.5].map((factor) => ({
-    latitude: latitude + factor * latitudeDelta,
-    longitude: longitude + factor * longitudeDelta,
-  }));
-}
-
-/** Moves the camera to the highest zoom that shows every coordinate inside `padding`. */
-export function fitCoordinates(map: L.Map, coordinates: LatLng[], padding: EdgePadding, durationMs?: number): void {
-  const bounds = L.latLngBounds(coordinates.map(toLeafletLatLng));
-  const options: L.FitBoundsOptions = {
-    paddingTopLeft: [padding.left, padding.top],
-    paddingBottomRight: [padding.right, padding.bottom],
-  };
+/** Moves the camera to the highest zoom that shows the whole `region`. */
+export function fitRegion(map: L.Map, region: Region, durationMs?: number): void {
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+  const bounds = L.latLngBounds(
+    [latitude - latitudeDelta / 2, longitude - longitudeDelta / 2],
+    [latitude + latitudeDelta / 2, longitude + longitudeDelta / 2],
+  );
   if (durationMs === undefined) {
-    map.fitBounds(bounds, options);
+    map.fitBounds(bounds);
     return;
   }
   // Leaflet reads a duration of 0 as "choose one".
   const isInstant = durationMs === 0 || matchMedia('(prefers-reduced-motion: reduce)').matches;
-  map.flyToBounds(bounds, { ...options, duration: isInstant ? 0.001 : durationMs / 1000 });
+  map.flyToBounds(bounds, { duration: isInstant ? 0.001 : durationMs / 1000 });
 }

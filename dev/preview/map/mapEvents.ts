@@ -1,7 +1,7 @@
 import L from 'leaflet';
 import type { MapViewProps } from 'react-native-maps';
 
-import { getLatLngAt, getRegion, NO_PADDING } from './camera';
+import { getLatLngAt, getRegion } from './camera';
 import { createMapEvent, fromLeafletLatLng, type LeafletContextValue } from './leafletContext';
 
 /**
@@ -10,9 +10,7 @@ import { createMapEvent, fromLeafletLatLng, type LeafletContextValue } from './l
  */
 export function bindMapEvents(map: L.Map, getProps: () => MapViewProps): LeafletContextValue {
   let pointerPosition = L.point(0, 0);
-  let isGesture = false;
 
-  const getCurrentRegion = () => getRegion(map, getProps().mapPadding ?? NO_PADDING);
   const createPointerEvent = (action: string) =>
     createMapEvent({
       action,
@@ -26,19 +24,11 @@ export function bindMapEvents(map: L.Map, getProps: () => MapViewProps): Leaflet
     const { left, top } = container.getBoundingClientRect();
     pointerPosition = L.point(clientX - left, clientY - top);
   });
-  container.addEventListener('wheel', () => (isGesture = true), { passive: true });
 
   map.on({
     click: () => getProps().onPress?.(createPointerEvent('press')),
-    contextmenu: () => getProps().onLongPress?.(createPointerEvent('long-press')),
-    dragstart: () => (isGesture = true),
-    drag: () => getProps().onPanDrag?.(createPointerEvent('pan-drag')),
-    movestart: () => getProps().onRegionChangeStart?.(getCurrentRegion(), { isGesture }),
-    move: () => getProps().onRegionChange?.(getCurrentRegion(), { isGesture }),
-    moveend: () => {
-      getProps().onRegionChangeComplete?.(getCurrentRegion(), { isGesture });
-      isGesture = false;
-    },
+    move: () => getProps().onRegionChange?.(getRegion(map), {}),
+    moveend: () => getProps().onRegionChangeComplete?.(getRegion(map), {}),
   });
 
   return {
