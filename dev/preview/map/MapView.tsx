@@ -73,7 +73,9 @@ export default function MapView({ ref, ...props }: MapViewProps & RefAttributes<
   }, []);
 
   useEffect(() => {
-    leaflet?.map.fire('moveend');
+    if (!leaflet) return;
+    propsRef.current.onMapReady?.();
+    leaflet.map.fire('moveend');
   }, [leaflet]);
 
   useImperativeHandle(
