@@ -1,6 +1,5 @@
-"""Sends the mail that is due. A message is recorded after its delivery, so the next run retries a failed one."""
+"""Sends the mail that is due. A message is recorded after its delivery, so a later run retries a failed one."""
 
-import logging
 from collections.abc import Sequence
 from datetime import timedelta
 
@@ -9,35 +8,27 @@ from sqlmodel import Session, col, select
 
 from caposaldo.auth.models import Organization, User
 from caposaldo.core.database import get_current_time
-from caposaldo.mail.messages import (
-    MailDeliveryError,
-    Mailer,
-    MailMessage,
-    MailRejectedError,
-    build_invitation,
-    build_licence_notice,
-)
+from caposaldo.mail.backoff import BackoffMailer
+from caposaldo.mail.messages import build_invitation, build_licence_notice
 
 LICENCE_NOTICE_PERIOD = timedelta(days=14)
 
-logger = logging.getLogger(__name__)
 
-
-def send_invitations(session: Session, mailer: Mailer) -> None:
+def send_invitations(session: Session, mailer: BackoffMailer) -> None:
     for user, organization in _list_licensed_users(session, col(User.invitation_sent_at).is_(None)):
-        if _deliver_message(mailer, build_invitation(user, organization), user):
+        if mailer.attempt_delivery(build_invitation(user, organization)):
             user.invitation_sent_at = get_current_time()
             session.commit()
 
 
-def send_licence_notices(session: Session, mailer: Mailer) -> None:
+def send_licence_notices(session: Session, mailer: BackoffMailer) -> None:
     """Send one notice per expiry date, so that a renewed licence gets its own."""
     expiry = col(User.licence_valid_until)
     is_due = (expiry <= get_current_time() + LICENCE_NOTICE_PERIOD) & expiry.is_distinct_from(
         User.licence_notice_sent_for
     )
     for user, organization in _list_licensed_users(session, is_due):
-        if _deliver_message(mailer, build_licence_notice(user, organization), user):
+        if mailer.attempt_delivery(build_licence_notice(user, organization)):
             user.licence_notice_sent_for = user.licence_valid_until
             session.commit()
 
@@ -48,15 +39,3 @@ def _list_licensed_users(session: Session, condition: ColumnElement[bool]) -> Se
     # No transaction stays open while the mail server is slow.
     session.commit()
     return users
-
-
-def _deliver_message(mailer: Mailer, message: MailMessage, user: User) -> bool:
-    """Return False if the next run must retry `message`."""
-    try:
-        mailer(message)
-    except MailRejectedError as error:
-        logger.error("mail to user %s was refused permanently and is not retried: %s", user.email, error)
-    except MailDeliveryError as error:
-        logger.warning("mail delivery to user %s failed: %s", user.id, error)
-        return False
-    return True

@@ -33,10 +33,6 @@ class MailDeliveryError(Exception):
     """The mail server could not be reached, or did not accept the message."""
 
 
-class MailRejectedError(MailDeliveryError):
-    """The mail server permanently refused the recipient or the message, so a retry would fail too."""
-
-
 Mailer = Callable[[MailMessage], None]
 """Delivers one message, or raises MailDeliveryError."""
 

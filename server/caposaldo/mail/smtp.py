@@ -3,17 +3,15 @@
 import asyncio
 from typing import Literal
 
-from aiosmtplib import SMTPDataError, SMTPException, SMTPRecipientsRefused
+from aiosmtplib import SMTPException
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import EmailStr, NameEmail, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from caposaldo.mail.messages import MailDeliveryError, MailMessage, MailRejectedError
+from caposaldo.mail.messages import MailDeliveryError, MailMessage
 
 _TIMEOUT_SECONDS = 20
-# The other 5xx replies report a wrong command or a missing login, which a change of settings corrects.
-_PERMANENT_REPLY_CODES = range(550, 555)
 
 
 class MailSettings(BaseSettings):
@@ -54,12 +52,4 @@ class SmtpMailer:
         try:
             asyncio.run(self._client.send_message(schema))
         except (ConnectionErrors, SMTPException) as error:
-            if _is_permanent_refusal(error):
-                raise MailRejectedError(str(error)) from error
             raise MailDeliveryError(str(error)) from error
-
-
-def _is_permanent_refusal(error: Exception) -> bool:
-    if isinstance(error, SMTPRecipientsRefused):
-        return error.recipients[0].code in _PERMANENT_REPLY_CODES
-    return isinstance(error, SMTPDataError) and error.code in _PERMANENT_REPLY_CODES

@@ -1,9 +1,11 @@
 import shlex
+from types import SimpleNamespace
 from typing import NamedTuple
 
 import pytest
 
 from caposaldo.cli.main import run_command
+from caposaldo.core.database import get_current_time
 
 
 class CommandResult(NamedTuple):
@@ -21,3 +23,11 @@ def run_cli(session, command_environment, capsys):
         return CommandResult(status, *capsys.readouterr())
 
     return run_cli
+
+
+@pytest.fixture
+def mail_clock(monkeypatch):
+    """The time by which retry delays pass. It changes only when a test sets `now`."""
+    clock = SimpleNamespace(now=get_current_time())
+    monkeypatch.setattr("caposaldo.mail.backoff.get_current_time", lambda: clock.now)
+    return clock

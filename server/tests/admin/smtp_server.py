@@ -10,6 +10,7 @@ class LoopbackSmtpServer:
     def __init__(self, **controller_options):
         self.messages = []
         self.recipient_replies = {}
+        self.data_reply = "250 OK"
         with socket.create_server(("127.0.0.1", 0)) as probe:
             self.port = probe.getsockname()[1]
         self._options = {
@@ -30,5 +31,6 @@ class LoopbackSmtpServer:
         return self.recipient_replies.get(address, "250 OK")
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+        if self.data_reply.startswith("250"):
+            self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return self.data_reply
