@@ -13,7 +13,7 @@ from caposaldo.cli.context import DryRunOption, ProjectArgument, open_session
 from caposaldo.cli.import_options import add_source_options
 from caposaldo.cli.output import print_line, print_table, show_progress
 from caposaldo.imports.errors import InvalidRowsError
-from caposaldo.imports.schemas import DateOrder, ImportOptions, ImportResult
+from caposaldo.imports.schemas import DateOrder, ImportOptions, ImportResult, ValueConflict
 
 MAX_TABLE_ROW_COUNT = 500
 
@@ -41,6 +41,28 @@ def report_import() -> Iterator[Callable[[int, int], None]]:
         raise
 
 
+def print_conflicts(conflicts: list[ValueConflict]) -> None:
+    for conflict in conflicts:
+        typer.echo(
+            f"Row {conflict.row_number}, key {conflict.key_value}, column {conflict.column!r}: "
+            f"{'kept' if conflict.is_kept else 'replaced'} {conflict.device_value} from a phone; "
+            f"the file has {conflict.file_value}"
+        )
+    if any(conflict.is_kept for conflict in conflicts):
+        print_line("Note: To replace the kept values, correct them in a new export, or pass --overwrite-phone-edits.")
+
+
+def summarize_object_import(result: ImportResult) -> str:
+    summary = (
+        f"Objects: {result.created_count} created, {result.updated_count} updated, {result.unchanged_count} unchanged."
+    )
+    if not result.conflicts:
+        return summary
+    kept_count = sum(conflict.is_kept for conflict in result.conflicts)
+    replaced_count = len(result.conflicts) - kept_count
+    return f"{summary} Values from phones that differ from the file: {kept_count} kept, {replaced_count} replaced."
+
+
 def print_result(result: ImportResult, summary: str, dry_run: bool) -> None:
     for notice in result.notices:
         print_line(f"Note: {notice}")
@@ -57,7 +79,7 @@ def import_object_file(
         str | None, typer.Option(help="Update the object that has the row's value in this field.")
     ] = None,
     overwrite_phone_edits: Annotated[
-        bool, typer.Option("--overwrite-phone-edits", help="Also bring back what was replaced or deleted on a phone.")
+        bool, typer.Option("--overwrite-phone-edits", help="Let the file replace what was entered on a phone.")
     ] = False,
     date_order: Annotated[DateOrder | None, typer.Option(help="For dates such as 01/02/2024.")] = None,
     dry_run: DryRunOption = False,
@@ -77,10 +99,8 @@ def import_object_file(
         result = import_objects(
             session, project, get_layer(session, project, layer_key), path, options, report_progress
         )
-    summary = (
-        f"Objects: {result.created_count} created, {result.updated_count} updated, {result.unchanged_count} unchanged."
-    )
-    print_result(result, summary, dry_run)
+    print_conflicts(result.conflicts)
+    print_result(result, summarize_object_import(result), dry_run)
 
 
 @add_source_options

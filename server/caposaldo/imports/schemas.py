@@ -29,9 +29,22 @@ class ImportOptions:
     dry_run: bool = False
 
 
+@dataclass(frozen=True)
+class ValueConflict:
+    """A value or position from a device that differs from the file's. The values are formatted for printing."""
+
+    row_number: int
+    key_value: str
+    column: str
+    device_value: str
+    file_value: str
+    is_kept: bool
+
+
 @dataclass
 class ImportResult:
     created_count: int = 0
     updated_count: int = 0
     unchanged_count: int = 0
     notices: list[str] = field(default_factory=list)
+    conflicts: list[ValueConflict] = field(default_factory=list)

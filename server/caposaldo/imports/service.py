@@ -10,7 +10,8 @@ import shapely
 from sqlmodel import Session, func, select
 
 from caposaldo.core.errors import InputError
-from caposaldo.imports.device_edits import keep_device_edits
+from caposaldo.imports.conflicts import resolve_conflicts, skip_removed_keys
+from caposaldo.imports.device_edits import list_device_edits
 from caposaldo.imports.errors import InvalidRowsError
 from caposaldo.imports.matching import (
     StoredObject,
@@ -23,7 +24,7 @@ from caposaldo.imports.matching import (
     reject_duplicate_rows,
 )
 from caposaldo.imports.records import Records, read_records
-from caposaldo.imports.schemas import ImportOptions, ImportResult
+from caposaldo.imports.schemas import ImportOptions, ImportResult, ValueConflict
 from caposaldo.imports.validation import add_validation_errors
 from caposaldo.objects.writing import Author, ObjectWrite, write_objects
 from caposaldo.projects.fields import Attributes
@@ -82,6 +83,8 @@ def import_objects(
     """Create an object for each row, or with a key field update the object that has the row's key. Does not commit."""
     if layer.archived:
         raise InputError(f"Layer {layer.key} is archived. Add it to the project file and apply that first.")
+    if options.overwrite_phone_edits and not options.key_field:
+        raise InputError("--overwrite-phone-edits needs --key-field. Without it, every row is a new object.")
     fields = [field for field in layer.fields if not field.archived]
     key = get_key_field(fields, options.key_field).key if options.key_field else None
     report_progress(1, STEP_COUNT)
@@ -93,11 +96,14 @@ def import_objects(
     session.exec(select(func.pg_advisory_xact_lock(func.hashtext(layer.id))))
     row_count = len(records.attributes)
     matches: list[StoredObject | None] = [None] * row_count
+    conflicts: list[ValueConflict] = []
     if key:
         records.require_columns([key])
         matches = match_stored_objects(session, layer, records, key)
+        edits = list_device_edits(session, layer)
+        conflicts = resolve_conflicts(records, layer, matches, edits, key, options.overwrite_phone_edits)
         if not options.overwrite_phone_edits:
-            records, matches = keep_device_edits(session, layer, records, matches, key)
+            records, matches = skip_removed_keys(records, matches, edits, key)
     elif stored_objects := list_stored_objects(session, layer):
         reject_duplicate_rows(records, stored_objects)
         records.table.notices.append(
@@ -112,4 +118,10 @@ def import_objects(
     if writes and not options.dry_run:
         write_objects(session, layer, writes, IMPORT_AUTHOR)
     created_count = sum(stored is None for stored in matches)
-    return ImportResult(created_count, len(writes) - created_count, row_count - len(writes), records.table.notices)
+    return ImportResult(
+        created_count=created_count,
+        updated_count=len(writes) - created_count,
+        unchanged_count=row_count - len(writes),
+        notices=records.table.notices,
+        conflicts=conflicts,
+    )

@@ -2,7 +2,7 @@ import pytest
 
 from caposaldo.cli.imports import MAX_TABLE_ROW_COUNT
 from caposaldo.cli.main import run_command
-from tests.support.api import pull_page
+from tests.support.api import create_object, pull_page
 from tests.support.exchange import list_objects, write_text
 
 pytestmark = pytest.mark.usefixtures("command_environment")
@@ -30,6 +30,34 @@ def test_failed_import_prints_every_invalid_row(hydrants, tmp_path, capsys, row_
 
     assert run_command(["object", "import", "water", "hydrants", str(path)]) == 1
     assert capsys.readouterr().out.count("'high' is not a number") == row_count
+
+
+@pytest.mark.parametrize(
+    ("options", "expected_line", "expected_counts"),
+    [
+        ([], "kept 5 from a phone; the file has 4.5", "1 kept, 0 replaced"),
+        (["--overwrite-phone-edits"], "replaced 5 from a phone; the file has 4.5", "0 kept, 1 replaced"),
+    ],
+)
+def test_import_reports_each_value_from_a_phone_that_differs(
+    hydrants, operator_client, tmp_path, capsys, options, expected_line, expected_counts
+):
+    create_object(operator_client, hydrants, attributes={"code": "A", "pressure": 5})
+    path = write_text(tmp_path / "sample.csv", "code,Pressure", "A,4.5")
+
+    run_command(["object", "import", "water", "hydrants", str(path), "--key-field", "code", "--dry-run", *options])
+
+    lines = capsys.readouterr().out.splitlines()
+    assert lines[0] == f"Row 2, key 'A', column 'Pressure': {expected_line}"
+    assert lines[-1].endswith(f"Values from phones that differ from the file: {expected_counts}.")
+
+
+def test_overwrite_option_without_a_key_field_is_refused(hydrants, tmp_path, capsys):
+    path = write_text(tmp_path / "sample.csv", "code,x,y", "A,11,46")
+
+    run_command(["object", "import", "water", "hydrants", str(path), "--overwrite-phone-edits"])
+
+    assert "--overwrite-phone-edits needs --key-field" in capsys.readouterr().err
 
 
 def test_unknown_layer_lists_the_layers(hydrants, tmp_path, capsys):

@@ -1,13 +1,21 @@
 """A file is imported, a phone changes its object, and a file is imported again."""
 
 import pytest
+from openpyxl import load_workbook
 
-from tests.support.api import delete_object, update_object
-from tests.support.exchange import import_file, list_attributes, list_geometries, list_objects, write_text
+from tests.support.api import create_object, delete_object, update_object
+from tests.support.exchange import export_file, import_file, list_attributes, list_geometries, list_objects, write_text
 
 HEADER = "code,pressure,couplings,x,y"
 ORIGINAL_ROW = "A,4,,11.05,46.05"
 MOVED_POINT = {"type": "Point", "coordinates": [11.06, 46.06]}
+
+
+def set_exported_pressure(path, pressure):
+    workbook = load_workbook(path)
+    sheet = workbook["hydrants"]
+    sheet.cell(2, [cell.value for cell in sheet[1]].index("pressure") + 1, pressure)
+    workbook.save(path)
 
 
 @pytest.fixture
@@ -63,10 +71,81 @@ def test_row_after_a_skipped_row_is_imported(session, hydrants, operator_client,
     assert list_attributes(session, hydrants) == [{"code": "B", "pressure": 6}]
 
 
-def test_outdated_row_is_counted_in_a_notice(import_rows, edit_on_phone):
+def test_skipped_row_is_counted_in_a_notice(operator_client, import_rows, object_id):
+    delete_object(operator_client, object_id, 1)
+
+    assert "deleted or given another key: 1" in import_rows(ORIGINAL_ROW).notices[0]
+
+
+def test_value_that_the_object_never_had_does_not_replace_one_from_a_phone(
+    session, hydrants, import_rows, edit_on_phone
+):
     edit_on_phone({"pressure": 5})
 
-    assert "older than an edit or a delete on a phone: 1" in import_rows(ORIGINAL_ROW).notices[0]
+    import_rows("A,4.5,,11.05,46.05")
+
+    assert list_attributes(session, hydrants)[0]["pressure"] == 5
+
+
+def test_position_that_the_object_never_had_does_not_replace_one_from_a_phone(
+    session, hydrants, import_rows, edit_on_phone
+):
+    edit_on_phone({}, geometry=MOVED_POINT)
+
+    import_rows("A,4,,11.07,46.07")
+
+    assert list_geometries(session, hydrants)[0].wkt == "POINT (11.06 46.06)"
+
+
+def test_empty_cell_does_not_clear_a_value_of_an_object_created_on_a_phone(
+    session, hydrants, operator_client, import_rows
+):
+    create_object(operator_client, hydrants, attributes={"code": "A", "couplings": 2})
+
+    import_rows(ORIGINAL_ROW)
+
+    assert list_attributes(session, hydrants) == [{"code": "A", "couplings": 2, "pressure": 4}]
+
+
+def test_value_that_replaced_one_from_a_phone_can_be_updated(session, hydrants, import_rows, edit_on_phone):
+    edit_on_phone({"pressure": 5})
+    import_rows("A,6,,11.05,46.05", overwrite_phone_edits=True)
+
+    import_rows("A,7,,11.05,46.05")
+
+    assert list_attributes(session, hydrants)[0]["pressure"] == 7
+
+
+def test_corrected_export_replaces_the_value_that_it_showed(session, hydrants, edit_on_phone, tmp_path):
+    edit_on_phone({"pressure": 15})
+    path = export_file(session, [hydrants], tmp_path / "export.xlsx")
+    set_exported_pressure(path, 1.5)
+
+    import_file(session, hydrants, path, key_field="code")
+
+    assert list_attributes(session, hydrants)[0]["pressure"] == 1.5
+
+
+def test_corrected_export_keeps_a_value_synced_after_it(session, hydrants, edit_on_phone, tmp_path):
+    path = export_file(session, [hydrants], tmp_path / "export.xlsx")
+    set_exported_pressure(path, 1.5)
+    edit_on_phone({"pressure": 5})
+
+    import_file(session, hydrants, path, key_field="code")
+
+    assert list_attributes(session, hydrants)[0]["pressure"] == 5
+
+
+@pytest.mark.parametrize(("row_id", "version", "expected"), [("{}", "2", 6), ("17", "2", 5), ("{}", "new", 5)])
+def test_version_column_counts_only_as_a_number_beside_the_objects_id(
+    session, hydrants, edit_on_phone, object_id, tmp_path, row_id, version, expected
+):
+    edit_on_phone({"pressure": 5})
+    path = write_text(tmp_path / "other.csv", "id,version,code,pressure", f"{row_id.format(object_id)},{version},A,6")
+
+    import_file(session, hydrants, path, key_field="code")
+
+    assert list_attributes(session, hydrants)[0]["pressure"] == expected
 
 
 def test_new_value_in_an_outdated_row_is_applied(session, hydrants, import_rows, edit_on_phone):

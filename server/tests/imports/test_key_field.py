@@ -22,10 +22,15 @@ def photo_id():
 
 @pytest.fixture
 def import_lines(session, hydrants, operator_client, photo_id, tmp_path):
-    """Imports CSV lines by `code` into a layer that holds one object from a phone."""
+    """Imports CSV lines by `code` into a layer that holds one object from a phone, whose values they may replace."""
     create_object(operator_client, hydrants, attributes=STORED, attachmentIds=[photo_id], gpsAccuracyMeters=3)
     return lambda *lines, **options: import_file(
-        session, hydrants, write_text(tmp_path / "sample.csv", *lines), key_field="code", **options
+        session,
+        hydrants,
+        write_text(tmp_path / "sample.csv", *lines),
+        key_field="code",
+        overwrite_phone_edits=True,
+        **options,
     )
 
 
@@ -53,7 +58,7 @@ def test_field_and_position_that_the_file_lacks_are_kept(session, hydrants, impo
 def test_property_that_one_feature_omits_is_kept(session, hydrants, import_lines, tmp_path):
     path = write_geojson(tmp_path / "sample.geojson", {"code": "A"}, {"code": "B", "pressure": 6})
 
-    import_file(session, hydrants, path, key_field="code")
+    import_file(session, hydrants, path, key_field="code", overwrite_phone_edits=True)
 
     assert list_attributes(session, hydrants)[0] == STORED
 
