@@ -1,5 +1,6 @@
 """Converts cells into attribute values. Limits and required values are the object validation's concern."""
 
+import math
 import re
 import unicodedata
 from collections.abc import Callable
@@ -24,6 +25,8 @@ BOOLEAN_WORDS = dict.fromkeys(("si", "s", "vero", "v", "yes", "y", "true", "t", 
 def parse_text(cell: object) -> str:
     if isinstance(cell, str):
         return cell if cell.isascii() else unicodedata.normalize("NFC", cell).replace("\xa0", " ")
+    if isinstance(cell, float) and not math.isfinite(cell):
+        raise ValueError(f"'{cell}' is not text or a finite number")
     if isinstance(cell, float) and cell.is_integer():
         return str(int(cell))
     if isinstance(cell, datetime) and cell.time() == time.min:

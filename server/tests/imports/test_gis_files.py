@@ -1,4 +1,4 @@
-from zipfile import ZipFile
+from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
@@ -130,3 +130,24 @@ def test_curve_gets_its_cause(session, pipes, tmp_path):
 def test_damaged_or_unsupported_file_is_an_input_error(session, hydrants, tmp_path, suffix):
     with pytest.raises(InputError):
         import_file(session, hydrants, write_text(tmp_path / f"sample{suffix}", "not this format"))
+
+
+@pytest.mark.parametrize(
+    ("name", "member_name"), [("sample.zip", "sample.shp"), ("sample.xlsx", "[Content_Types].xml")]
+)
+def test_archive_with_damaged_compressed_data_gets_its_cause(session, hydrants, tmp_path, name, member_name):
+    path = tmp_path / name
+    with ZipFile(path, "w", ZIP_DEFLATED) as archive:
+        archive.writestr(member_name, "content")
+    # The compressed data follows the member's name, and 0xff is not a deflate block type.
+    header, separator, data = path.read_bytes().partition(member_name.encode())
+    path.write_bytes(header + separator + b"\xff" + data[1:])
+
+    with pytest.raises(InputError, match=f"{name} is not a readable"):
+        import_file(session, hydrants, path)
+
+
+def test_nan_is_not_imported_as_text(session, hydrants, tmp_path):
+    path = write_geojson(tmp_path / "sample.geojson", {"code": float("nan")})
+
+    assert find_row_errors(session, hydrants, path) == [(1, "code", "'nan' is not text or a finite number")]

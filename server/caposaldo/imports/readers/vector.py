@@ -2,6 +2,7 @@
 
 import tempfile
 import warnings
+import zlib
 from pathlib import Path
 from zipfile import BadZipFile, ZipFile
 
@@ -98,6 +99,6 @@ def read_archive(path: Path, selector: TableSelector) -> SourceTable:
                     if name.lower().endswith(DATASET_SUFFIXES + SHAPEFILE_PART_SUFFIXES)
                     and not Path(name).name.startswith("._")
                 ]
-        except (BadZipFile, RuntimeError) as error:
+        except (BadZipFile, EOFError, OSError, RuntimeError, zlib.error) as error:
             raise InputError(f"{path.name} is not a readable ZIP archive: {error}.") from None
         return read_datasets([path for path in paths if path.suffix.lower() in DATASET_SUFFIXES], selector)

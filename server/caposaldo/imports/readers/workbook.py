@@ -1,5 +1,6 @@
 import re
 import warnings
+import zlib
 from collections.abc import Iterator
 from pathlib import Path
 from typing import Any
@@ -21,6 +22,18 @@ PERCENT_FORMAT_PATTERN = re.compile(r"[0#]%")
 MERGED_RANGE_PATTERN = re.compile(rb'mergeCell ref="(\w+:\w+)"')
 UNCALCULATED_FORMULA_PATTERN = re.compile(rb'<c r="(\w+)"(?![^>]*t="str")[^>]*><f[^>]*>[^<]*</f>(<v ?/>|<v></v>)?</c>')
 MIN_DATA_SHEET_COLUMN_COUNT = 2
+UNREADABLE_WORKBOOK_ERRORS = (
+    # openpyxl raises this one for a chart sheet that holds no chart.
+    AttributeError,
+    BadZipFile,
+    EOFError,
+    KeyError,
+    OSError,
+    ParseError,
+    RuntimeError,
+    ValueError,
+    zlib.error,
+)
 
 
 def read_cell(cell: Any) -> object:
@@ -80,8 +93,7 @@ def read_workbook(path: Path, selector: TableSelector) -> SourceTable:
         with reader.archive, warnings.catch_warnings(action="ignore", category=UserWarning):
             reader.read()
             return read_sheet(reader, selector)
-    # openpyxl raises AttributeError for a chart sheet that holds no chart.
-    except (AttributeError, BadZipFile, KeyError, OSError, ParseError, ValueError) as error:
+    except UNREADABLE_WORKBOOK_ERRORS as error:
         raise InputError(
             f"{path.name} is not a readable XLSX workbook ({error}). Save it again as .xlsx, without a password."
         ) from None
