@@ -24,11 +24,15 @@ class MediaStorage:
 
     def write_file(self, key: str, content: bytes) -> None:
         """Write under a temporary name first, so that a reader never sees a partial file."""
-        path = self._build_path(key)
-        temporary_path = f"{path}.{uuid4()}.tmp"
+        temporary_key = f"{key}.{uuid4()}.tmp"
+        path, temporary_path = self._build_path(key), self._build_path(temporary_key)
         self._filesystem.makedirs(dirname(path), exist_ok=True)
-        self._filesystem.pipe_file(temporary_path, content)
-        self._filesystem.mv(temporary_path, path)
+        try:
+            self._filesystem.pipe_file(temporary_path, content)
+            self._filesystem.mv(temporary_path, path)
+        except OSError:
+            self.delete_file(temporary_key)
+            raise
 
     def has_file(self, key: str) -> bool:
         return bool(self._filesystem.exists(self._build_path(key)))

@@ -1,8 +1,12 @@
+import errno
 from io import BytesIO
+from pathlib import Path
 
 import pytest
+from fsspec.implementations.local import LocalFileSystem
 from PIL import ExifTags, Image
 
+from caposaldo.core.storage import MediaStorage
 from tests.support.api import build_image, build_write, create_id, push_write, upload_photo
 
 MAX_ATTACHMENT_BYTES = 15_000_000
@@ -48,6 +52,19 @@ def test_repeated_upload_replaces_a_lost_file(operator_client, storage):
     upload_photo(operator_client, localId=body["localId"])
 
     assert operator_client.get(f"/attachments/{body['localId']}").content == build_image()
+
+
+def test_failed_write_leaves_no_partial_file(tmp_path, monkeypatch):
+    def write_until_disk_is_full(_filesystem, path, content):
+        Path(path).write_bytes(content[:1])
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr(LocalFileSystem, "pipe_file", write_until_disk_is_full)
+
+    with pytest.raises(OSError, match="No space left"):
+        MediaStorage(str(tmp_path)).write_file("photo", b"content")
+
+    assert list(tmp_path.iterdir()) == []
 
 
 def test_other_content_cannot_replace_a_photo(operator_client):
