@@ -19,14 +19,14 @@ def store_attachment(
     project_id: str,
     object_id: UUID,
     content: bytes,
-    uploaded_by_id: UUID | None,
-    expected_sha256: str | None = None,
+    uploaded_by_id: UUID,
+    expected_sha256: str,
 ) -> Attachment:
     """Store a photo and its thumbnail. Storing the same id and content again rewrites the files."""
     if len(content) > MAX_ATTACHMENT_BYTES:
         raise CodedError("attachmentTooLarge", maxBytes=MAX_ATTACHMENT_BYTES)
     digest = sha256(content).hexdigest()
-    if expected_sha256 not in (None, digest):
+    if digest != expected_sha256:
         raise CodedError("checksumMismatch", actual=digest, expected=expected_sha256)
     image = decode_image(content)
 

@@ -44,10 +44,16 @@ def test_repeated_upload_returns_the_same_key(operator_client):
     assert upload_photo(operator_client, localId=first_body["localId"]).json() == first_body
 
 
+def test_photo_whose_file_is_lost_returns_404(operator_client, storage):
+    body = upload_photo(operator_client).json()
+    storage.delete_file(body["remoteKey"])
+
+    assert operator_client.get(f"/attachments/{body['localId']}").status_code == 404
+
+
 def test_repeated_upload_replaces_a_lost_file(operator_client, storage):
     body = upload_photo(operator_client).json()
     storage.delete_file(body["remoteKey"])
-    assert operator_client.get(f"/attachments/{body['localId']}").status_code == 404
 
     upload_photo(operator_client, localId=body["localId"])
 

@@ -34,11 +34,18 @@ def import_lines(session, hydrants, operator_client, photo_id, tmp_path):
     )
 
 
-def test_known_key_updates_and_new_key_creates(session, hydrants, import_lines):
+def test_known_key_updates_its_object(session, hydrants, import_lines):
+    result = import_lines("code,pressure,x,y", "A,5,11.05,46.05")
+
+    assert (result.created_count, result.updated_count) == (0, 1)
+    assert [(item.attributes["pressure"], item.version) for item in list_objects(session, hydrants)] == [(5, 2)]
+
+
+def test_new_key_beside_a_known_one_creates_an_object(session, hydrants, import_lines):
     result = import_lines("code,pressure,x,y", "A,5,11.05,46.05", "B,6,11.05,46.05")
 
-    assert (result.created_count, result.updated_count) == (1, 1)
-    assert [(item.attributes["pressure"], item.version) for item in list_objects(session, hydrants)] == [(5, 2), (6, 1)]
+    assert result.created_count == 1
+    assert list_attributes(session, hydrants)[1] == {"code": "B", "pressure": 6}
 
 
 def test_unchanged_row_keeps_its_version(session, hydrants, import_lines):
