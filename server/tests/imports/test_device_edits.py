@@ -3,8 +3,12 @@
 import pytest
 from openpyxl import load_workbook
 
+from caposaldo.imports.conflicts import read_exported_versions
+from caposaldo.imports.records import read_records
+from caposaldo.imports.schemas import ImportOptions
 from tests.support.api import create_object, delete_object, update_object
 from tests.support.exchange import export_file, import_file, list_attributes, list_geometries, list_objects, write_text
+from tests.support.factories import EXTENT
 
 HEADER = "code,pressure,couplings,x,y"
 ORIGINAL_ROW = "A,4,,11.05,46.05"
@@ -124,6 +128,15 @@ def test_corrected_export_replaces_the_value_that_it_showed(session, hydrants, e
     import_file(session, hydrants, path, key_field="code")
 
     assert list_attributes(session, hydrants)[0]["pressure"] == 1.5
+
+
+@pytest.mark.parametrize("suffix", [".csv", ".geojson", ".gpkg", ".xlsx"])
+def test_every_export_format_carries_the_version_of_its_rows(session, hydrants, object_id, tmp_path, suffix):
+    path = export_file(session, [hydrants], tmp_path / f"export{suffix}")
+
+    records = read_records(path, hydrants.fields, [hydrants.key], EXTENT, ImportOptions())
+
+    assert read_exported_versions(records, hydrants) == {(0, object_id): 1}
 
 
 def test_corrected_export_keeps_a_value_synced_after_it(session, hydrants, edit_on_phone, tmp_path):
