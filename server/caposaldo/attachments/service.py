@@ -1,6 +1,7 @@
 from hashlib import sha256
 from uuid import UUID
 
+from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
@@ -9,6 +10,11 @@ from caposaldo.attachments.models import Attachment
 from caposaldo.core.errors import CodedError, NotFoundError
 from caposaldo.core.limits import MAX_ATTACHMENT_BYTES
 from caposaldo.core.storage import MediaStorage
+
+
+def _lock_attachment_files(session: Session, attachment_id: UUID) -> None:
+    """Hold the files of `attachment_id` until the transaction ends. It may have no row to lock."""
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(str(attachment_id), 0))))
 
 
 def store_attachment(
@@ -39,6 +45,7 @@ def store_attachment(
         mime_type=image.mime_type,
         uploaded_by_id=uploaded_by_id,
     )
+    _lock_attachment_files(session, attachment_id)
     session.exec(insert(Attachment).values(row.model_dump()).on_conflict_do_nothing())
     attachment = session.get_one(Attachment, attachment_id)
     if attachment.project_id != project_id:
@@ -50,6 +57,15 @@ def store_attachment(
     storage.write_file(attachment.storage_key, content)
     storage.write_file(attachment.thumbnail_storage_key, image.thumbnail)
     return attachment
+
+
+def delete_orphaned_files(session: Session, storage: MediaStorage, attachment: Attachment) -> None:
+    """Delete the files of a deleted `attachment`, unless a device has uploaded it again. Commits."""
+    _lock_attachment_files(session, attachment.id)
+    if session.get(Attachment, attachment.id) is None:
+        storage.delete_file(attachment.storage_key)
+        storage.delete_file(attachment.thumbnail_storage_key)
+    session.commit()
 
 
 def find_missing_attachment_ids(session: Session, project_id: str, attachment_ids: list[UUID]) -> list[UUID]:

@@ -7,6 +7,7 @@ from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from caposaldo.attachments.models import Attachment
+from caposaldo.attachments.service import delete_orphaned_files
 from caposaldo.core.database import get_current_time
 from caposaldo.core.storage import MediaStorage
 from caposaldo.objects.models import FeatureObject, ObjectRevision
@@ -27,8 +28,7 @@ def remove_unreferenced_uploads(session: Session, storage: MediaStorage) -> None
     session.commit()
     # The rows go first: a device uploads a photo again only if its row is missing.
     for attachment in attachments:
-        storage.delete_file(attachment.storage_key)
-        storage.delete_file(attachment.thumbnail_storage_key)
+        delete_orphaned_files(session, storage, attachment)
 
 
 def _build_expired_upload_query() -> SelectOfScalar[Attachment]:

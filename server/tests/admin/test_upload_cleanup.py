@@ -4,6 +4,7 @@ from uuid import UUID
 import pytest
 
 from caposaldo.attachments.service import find_missing_attachment_ids
+from caposaldo.core.storage import MediaStorage
 from caposaldo.jobs.celery_app import create_celery_app
 from caposaldo.tables import Attachment
 from tests.support.api import build_write, create_object, delete_object, push_write, update_object, upload_photo
@@ -90,3 +91,23 @@ def test_upload_that_an_uncommitted_write_has_checked_is_kept(session, upload_ol
     clean_uploads()
 
     assert storage.has_file(attachment.storage_key)
+
+
+def test_photo_uploaded_again_during_the_run_keeps_its_file(
+    upload_old_photo, clean_uploads, operator_client, monkeypatch
+):
+    attachments = [upload_old_photo(), upload_old_photo()]
+    delete_file = MediaStorage.delete_file
+    uploaded_again = []
+
+    def upload_other_photo_and_delete(storage, key):
+        if not uploaded_again:
+            uploaded_again.extend(attachment for attachment in attachments if attachment.storage_key != key)
+            upload_photo(operator_client, localId=str(uploaded_again[0].id))
+        delete_file(storage, key)
+
+    monkeypatch.setattr(MediaStorage, "delete_file", upload_other_photo_and_delete)
+
+    clean_uploads()
+
+    assert is_served(operator_client, uploaded_again[0])
