@@ -1,27 +1,15 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { kinks } from '@turf/kinks';
 import type { Position } from 'geojson';
 
 import type { GeometryType, Geometry } from '../../../types/domain';
-import {
-  closeRing,
-  countDistinctPositions,
-  listSegments,
-  roundPosition,
-  subtractPositions,
-} from '../../../utils/planarGeometry';
+import { closeRing, countDistinctPositions, listSegments, subtractPositions } from '../../../utils/planarGeometry';
+import { findIntersections } from './edgeIntersections';
 
 export type GeometryError = 'tooFewVertices' | 'selfIntersection' | 'invalidHole';
 
 export const MIN_VERTEX_COUNTS: Record<GeometryType, number> = { point: 1, line: 2, polygon: 3 };
 
-/** Returns the distinct positions at which edges of `rings` meet, apart from the vertex between adjacent edges. */
-function findIntersections(rings: Position[][]): Position[] {
-  const { features } = kinks({ type: 'Polygon', coordinates: rings });
-  return features.map((feature) => roundPosition(feature.geometry.coordinates));
-}
-
-/** `kinks` skips parallel edges, so it misses an edge that runs back along the previous one. */
+/** `findIntersections` skips parallel edges, so it misses an edge that runs back along the previous one. */
 function hasReversingEdge(closedRing: Position[]): boolean {
   const edges = listSegments(closedRing).map(([start, end]) => subtractPositions(end, start));
   return edges.some((edge, index) => {

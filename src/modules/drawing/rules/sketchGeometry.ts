@@ -13,7 +13,7 @@ import {
 
 /** Vertices placed along one straight edge differ from it by rounding only. */
 const COLLINEAR_TOLERANCE_METERS = 0.01;
-/** Validation compares every pair of edges, which is too slow to repeat for each vertex of a long track. */
+/** Validation reads every edge, which is too slow to repeat for each vertex of a long track. */
 const MAX_LIVE_VALIDATION_VERTEX_COUNT = 100;
 
 export type SketchError = GeometryError | 'collinear' | 'tooManyVertices';
