@@ -91,6 +91,13 @@ describe('undoLastChange', () => {
     expect(vertices.reduce(undoLastChange, session).rings).toEqual([[]]);
   });
 
+  test('returns to the stored geometry after more edits than the history holds', () => {
+    const vertices = Array.from({ length: 80 }, (_, index) => buildVertex(index, 50));
+    const session = vertices.reduce(placeVertex, buildEditingSession('line', [A, B, C]));
+
+    expect(vertices.reduce(undoLastChange, session).rings).toEqual([[A, B, C]]);
+  });
+
   test('leaves the stored geometry of an edited object', () => {
     expect(undoLastChange(buildEditingSession('line', [A, B, C])).rings).toEqual([[A, B, C]]);
   });

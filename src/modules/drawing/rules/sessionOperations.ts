@@ -14,21 +14,27 @@ export function getVertex({ rings }: Sketch, address: VertexAddress): Vertex | u
   return rings[address.ringIndex]?.[address.vertexIndex];
 }
 
+/** Returns the history with the current sketch at its end. An edited object keeps its stored sketch at the start. */
+function extendHistory({ purpose, rings, selectedVertex, history }: DrawingSession): Sketch[] {
+  const oldestRemovableIndex = purpose === 'edit' ? 1 : 0;
+  const isFull = history.length >= MAX_HISTORY_LENGTH;
+  return [...history.filter((_, index) => !isFull || index !== oldestRemovableIndex), { rings, selectedVertex }];
+}
+
 function spliceVertices(
   session: DrawingSession,
   { ringIndex, vertexIndex }: VertexAddress,
   deleteCount: number,
   insertedVertices: Vertex[],
 ): DrawingSession {
-  const { rings, selectedVertex, history } = session;
   return {
     ...session,
-    rings: rings.map((ring, index) =>
+    rings: session.rings.map((ring, index) =>
       index === ringIndex
         ? [...ring.slice(0, vertexIndex), ...insertedVertices, ...ring.slice(vertexIndex + deleteCount)]
         : ring,
     ),
-    history: [...history, { rings, selectedVertex }].slice(-MAX_HISTORY_LENGTH),
+    history: extendHistory(session),
   };
 }
 
