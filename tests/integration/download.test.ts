@@ -71,6 +71,20 @@ test('a second download replaces the tiles and keeps pending work', async () => 
   expect(await device.getObject(objectId)).toMatchObject({ syncState: 'modified' });
 });
 
+test('a second download that loses access to the project keeps the earlier map', async () => {
+  const { project, device } = await prepareDownload();
+  await device.download(project.id, 12);
+  device.network.intercept(`GET /projects/${project.id}/basemap`, async (request) => {
+    const response = await request.deliver();
+    await project.apply({ members: [project.lead.email] });
+    return response;
+  });
+
+  await expect(device.download(project.id, 17)).rejects.toMatchObject({ code: 'notFound' });
+
+  expect(await device.services.projects.get(project.id)).toMatchObject({ downloadedZoomMax: 12 });
+});
+
 test('a launch deletes the tiles of an interrupted download', async () => {
   const { device, listTileDirectories } = await prepareDownload();
   await device.platform.fileStorage.writeBytes(

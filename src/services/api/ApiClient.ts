@@ -141,7 +141,8 @@ export class ApiClient {
     try {
       return await this.getBytes(`/tiles/${encodeURIComponent(projectId)}/${z}/${x}/${y}.png`, signal);
     } catch (error) {
-      if (isNotFoundError(error)) return null;
+      // A revoked project is also a 404.
+      if (isNotFoundError(error) && error.body.params.resource === 'tile') return null;
       throw error;
     }
   }

@@ -10,6 +10,7 @@ import type { ErrorBody } from './wireTypes';
 export type ApiErrorKind = 'network' | 'aborted' | 'unauthorized' | 'licence' | 'rejected' | 'throttled' | 'unexpected';
 
 const DEFINITIVE_STATUSES = [409, 413, 422];
+const GATEWAY_STATUSES = [502, 503, 504];
 
 export class ApiError extends AppError {
   constructor(
@@ -19,12 +20,12 @@ export class ApiError extends AppError {
     /** Null unless the response came from our server, as opposed to a proxy. */
     readonly body: ErrorBody | null = null,
   ) {
-    super(getErrorCode(kind, body), message);
+    super(getErrorCode(kind, status, body), message);
   }
 }
 
 /** Returns whether `error` is our server's answer that the resource does not exist or is not granted. */
-export function isNotFoundError(error: unknown): boolean {
+export function isNotFoundError(error: unknown): error is ApiError & { body: ErrorBody } {
   return error instanceof ApiError && error.status === 404 && error.body !== null;
 }
 
@@ -42,9 +43,11 @@ function getErrorKind(status: number, body: ErrorBody | null): ApiErrorKind {
   return 'unexpected';
 }
 
-function getErrorCode(kind: ApiErrorKind, body: ErrorBody | null): string {
-  if (kind === 'rejected' || kind === 'unexpected') return body?.code ?? 'unexpectedResponse';
-  return kind;
+function getErrorCode(kind: ApiErrorKind, status: number | null, body: ErrorBody | null): string {
+  if (kind !== 'rejected' && kind !== 'unexpected') return kind;
+  if (body !== null) return body.code;
+  if (status === 429) return 'throttled';
+  return status !== null && GATEWAY_STATUSES.includes(status) ? 'unavailable' : 'unexpectedResponse';
 }
 
 function parseErrorBody(data: unknown): ErrorBody | null {

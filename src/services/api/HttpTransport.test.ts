@@ -33,6 +33,8 @@ test.each([
   [buildErrorResponse(422, 'required'), 'rejected', 'required'],
   [buildErrorResponse(500, 'internal'), 'unexpected', 'internal'],
   [{ status: 413, data: '<html></html>' }, 'unexpected', 'unexpectedResponse'],
+  [{ status: 429, data: '<html></html>' }, 'unexpected', 'throttled'],
+  [{ status: 502, data: '<html></html>' }, 'unexpected', 'unavailable'],
   [{ status: 200, data: '<html></html>' }, 'unexpected', 'unexpectedResponse'],
 ])('classifies the response %j as %s', async (response, kind, code) => {
   expect(await createTransport(response).send()).toMatchObject({ kind, code });
