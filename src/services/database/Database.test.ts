@@ -84,12 +84,12 @@ test('preparing a migrated database again keeps its rows', async () => {
   expect(await listKeys()).toEqual(['a']);
 });
 
-test('a full database reports its own error and stays usable', async () => {
+test('a full database reports storageFull and stays usable', async () => {
   const { connection, database, listKeys } = await openDatabase();
   await connection.execAsync('PRAGMA max_page_count = 1');
 
   const transactionResult = database.transact((transaction) => insertKey(transaction, 'a'.repeat(100_000)));
 
-  await expect(transactionResult).rejects.toMatchObject({ code: 'SQLITE_FULL' });
+  await expect(transactionResult).rejects.toMatchObject({ code: 'storageFull' });
   expect(await listKeys()).toEqual([]);
 });

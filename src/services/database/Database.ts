@@ -1,6 +1,10 @@
 import pLimit from 'p-limit';
 
 import type { SqliteConnection, SqlValue } from '../../platform/types';
+import { AppError } from '../AppError';
+
+/** expo-sqlite gives every SQLite error the same code, and includes SQLite's own message. */
+const SQLITE_FULL_MESSAGE = 'database or disk is full';
 
 export interface SqlReader {
   getAll<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
@@ -94,6 +98,7 @@ export async function runAtomically<Result>(
   } catch (error) {
     // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
     await connection.execAsync('ROLLBACK').catch(() => undefined);
-    throw error;
+    const isDiskFull = String(error).includes(SQLITE_FULL_MESSAGE);
+    throw isDiskFull ? new AppError('storageFull', String(error)) : error;
   }
 }

@@ -1,4 +1,5 @@
 import { SYNC_STEPS } from '../../../src/modules/sync/services/syncSteps';
+import { Transaction } from '../../../src/services/database/Database';
 import { createTestProject } from '../../support/server/TestProject';
 import type { TestDevice } from '../support/TestDevice';
 import { dropRequest, respondWithHtml } from '../support/TestNetwork';
@@ -186,4 +187,19 @@ test("a lead reads a member's last report, also offline", async () => {
   expect(members).toContainEqual(
     expect.objectContaining({ displayName: project.operator.name, pendingCount: 1, failedCount: 1 }),
   );
+});
+
+test('a full disk while an acknowledgement is stored ends the run', async () => {
+  const { device } = await prepareProject();
+  await device.addPoint('H3');
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  device.network.intercept('POST /sync/objects', (request) => {
+    jest.spyOn(Transaction.prototype, 'run').mockRejectedValueOnce(new Error('database or disk is full'));
+    return request.deliver();
+  });
+
+  const result = await device.sync();
+
+  logError.mockRestore();
+  expect(result).toMatchObject({ interruption: 'device' });
 });

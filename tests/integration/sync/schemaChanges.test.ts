@@ -3,8 +3,11 @@ import { getServerObject } from '../support/serverState';
 import { dropResponse } from '../support/TestNetwork';
 import { prepareProject } from '../support/testTeam';
 
-const SCHEMA_FAILURE = { code: 'schemaChanged', message: 'Fields changed, review object.' };
 const REQUIRED_FIELD = buildField('owner', 'Owner', 'text', { required: true });
+
+function buildSchemaFailure(cause: string) {
+  return { code: 'schemaChanged', message: `Fields changed, review object. Invalid fields: ${cause}` };
+}
 
 test('a pending object syncs after an optional field is added', async () => {
   const { device, project } = await prepareProject();
@@ -20,7 +23,10 @@ test('a new required field asks for a review of the pending objects only', async
   await project.setField('hydrants', REQUIRED_FIELD);
 
   expect(await device.sync()).toMatchObject({ status: 'partial', failed: 1 });
-  expect(await device.getObject(objectId)).toMatchObject({ syncState: 'error', failure: SCHEMA_FAILURE });
+  expect(await device.getObject(objectId)).toMatchObject({
+    syncState: 'error',
+    failure: buildSchemaFailure('owner (required)'),
+  });
   expect(await device.getObject(firstId)).toMatchObject({ syncState: 'synced' });
 });
 
@@ -42,7 +48,10 @@ test('a removed option asks for a review where it is used, and keeps the value',
   await project.setField('hydrants', { key: 'kind', options: ['pillar'] });
 
   expect(await device.sync()).toMatchObject({ sent: 1, failed: 1 });
-  expect(await device.getObject(objectId)).toMatchObject({ attributes: { kind: 'wall' }, failure: SCHEMA_FAILURE });
+  expect(await device.getObject(objectId)).toMatchObject({
+    attributes: { kind: 'wall' },
+    failure: buildSchemaFailure('kind (invalidChoice)'),
+  });
 });
 
 test('the value of a removed field is still sent', async () => {

@@ -20,6 +20,7 @@ export default {
   tooFewVertices: 'The shape has too few vertices.',
   tooManyVertices: 'The shape has too many vertices.',
   selfIntersection: 'The outline crosses itself.',
+  invalidHole: 'A hole leaves the polygon, overlaps another hole or cuts the polygon in two.',
   relationNotAllowed: 'These layers can no longer be linked.',
   layerNotAllowed: 'These layers can no longer be linked.',
   photoTooLarge: 'The photo is larger than 15 MB.',

@@ -22,6 +22,7 @@ export default {
   tooFewVertices: 'La geometria ha troppo pochi vertici.',
   tooManyVertices: 'La geometria ha troppi vertici.',
   selfIntersection: 'I lati del poligono si intersecano.',
+  invalidHole: 'Un’isola interna esce dal poligono, ne interseca un’altra o lo divide in due.',
   relationNotAllowed: 'Questi livelli non si possono più collegare.',
   layerNotAllowed: 'Questi livelli non si possono più collegare.',
   photoTooLarge: 'La foto supera i 15 MB.',

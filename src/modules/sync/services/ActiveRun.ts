@@ -98,7 +98,7 @@ export class ActiveRun {
       if (outcome === 'failed') this.failedIds.add(itemId);
       this.networkFailureCount = 0;
     } catch (error) {
-      if (!(error instanceof AppError)) throw error;
+      if (!(error instanceof AppError) || error.code === 'storageFull') throw error;
       if (!signal.aborted) await this.handleItemError(itemId, sender, error);
     }
   }

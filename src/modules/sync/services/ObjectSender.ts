@@ -12,8 +12,6 @@ import { writeAcknowledgedRequest } from './acknowledgedRequestRows';
 import { toSyncFailure, type Sender, type SendOutcome, type SendScope } from './sender';
 import { acknowledgeRequest, applyConflict, applyRejection } from './serverTransitions';
 
-const SCHEMA_CHANGED_FAILURE: SyncFailure = { code: 'schemaChanged', message: 'Fields changed, review object.' };
-
 /**
  * Sends the objects of one run. Per object, it replays the stored request if there is one, and then sends at most
  * one new request, so a change saved while that is in flight waits for the next run.
@@ -78,8 +76,9 @@ export class ObjectSender {
 
     const { content, isForced, localRevision, serverVersion: baseVersion } = record;
     const operationId = this.context.crypto.createUuid();
-    const nextRecord = (await isInvalidatedBySchema(transaction, record))
-      ? { ...record, failure: SCHEMA_CHANGED_FAILURE }
+    const failure = await getSchemaFailure(transaction, record);
+    const nextRecord = failure
+      ? { ...record, failure }
       : { ...record, request: { operation, operationId, baseVersion, isForced, content, localRevision } };
     await this.repository.update(transaction, objectId, 'server', () => nextRecord);
     return nextRecord;
@@ -126,8 +125,11 @@ export class ObjectSender {
   }
 }
 
-async function isInvalidatedBySchema(transaction: Transaction, record: ObjectRecord): Promise<boolean> {
+/** Returns the failure of a record that a newer version of its layer makes invalid, or null. */
+async function getSchemaFailure(transaction: Transaction, record: ObjectRecord): Promise<SyncFailure | null> {
   const layer = await readLayer(transaction, record.layerId);
-  if (record.pendingOperation === 'delete' || layer === null || layer.version === record.layerVersion) return false;
-  return validateAttributes(layer.fields, record.content.attributes).length > 0;
+  if (record.pendingOperation === 'delete' || layer === null || layer.version === record.layerVersion) return null;
+  const causes = validateAttributes(layer.fields, record.content.attributes).map(({ key, code }) => `${key} (${code})`);
+  if (causes.length === 0) return null;
+  return { code: 'schemaChanged', message: `Fields changed, review object. Invalid fields: ${causes.join(', ')}` };
 }
