@@ -80,14 +80,17 @@ export interface LocationSource {
   watchPosition(onFix: (fix: GpsFix) => void, onError: () => void): Promise<Unsubscribe>;
 }
 
-/** `uris` are temporary files holding upright, re-encoded JPEGs. The list is empty if the user cancelled. */
-export type PhotoPickResult = { status: 'picked'; uris: string[] } | { status: 'denied' };
+/** A temporary file holding an upright, re-encoded JPEG, or null for a photo that could not be encoded. */
+export type PickedPhotoUri = string | null;
+
+/** `uris` is empty if the user cancelled. */
+export type PhotoPickResult = { status: 'picked'; uris: PickedPhotoUri[] } | { status: 'denied' };
 
 export interface PhotoSource {
   takePhoto(): Promise<PhotoPickResult>;
   pickPhotos(maxCount: number): Promise<PhotoPickResult>;
   /** Returns the photos of a picker that was open when Android destroyed the activity. */
-  getPendingPhotoUris(): Promise<string[]>;
+  getPendingPhotoUris(): Promise<PickedPhotoUri[]>;
 }
 
 export interface GoogleTokenProvider {

@@ -1,19 +1,23 @@
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
-import type { PhotoSource } from '../types';
+import type { PhotoSource, PickedPhotoUri } from '../types';
 import { encodePhoto } from './photoEncoder';
 
 /** Full quality, so that a photo is compressed only once, by `encodePhoto`. */
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
 
 /** Encodes one photo at a time, so that only one bitmap is in memory. */
-async function encodeAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<string[]> {
-  const uris: string[] = [];
+async function encodeAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<PickedPhotoUri[]> {
+  const uris: PickedPhotoUri[] = [];
   for (const asset of assets) {
-    uris.push(await encodePhoto(asset.uri));
-    // The picker's full-size copy takes several megabytes of the cache directory.
-    new File(asset.uri).delete();
+    uris.push(await encodePhoto(asset.uri).catch(() => null));
+    try {
+      // The picker's full-size copy takes several megabytes of the cache directory.
+      new File(asset.uri).delete();
+    } catch (error) {
+      console.warn(error);
+    }
   }
   return uris;
 }

@@ -9,6 +9,7 @@ export default {
   limitReached: 'An object holds up to {{max}} photos. Remove one to add another.',
   problem: {
     tooLarge: 'A photo was not added: it is larger than {{size}}.',
+    unreadable: 'A photo was not added: it cannot be read, or the phone is out of space.',
     addFailed: 'The photo could not be added. Check the free space and try again.',
     cameraDenied: 'Caposaldo may not use the camera. Allow it in the phone’s settings.',
     galleryDenied: 'Caposaldo may not open your photos. Allow it in the phone’s settings.',

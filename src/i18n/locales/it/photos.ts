@@ -9,6 +9,7 @@ export default {
   limitReached: 'Un oggetto può avere al massimo {{max}} foto. Rimuovine una per aggiungerne un’altra.',
   problem: {
     tooLarge: 'Foto non aggiunta: supera {{size}}.',
+    unreadable: 'Una foto non è stata aggiunta: è illeggibile o lo spazio è esaurito.',
     addFailed: 'Impossibile aggiungere la foto. Controlla lo spazio libero e riprova.',
     cameraDenied: 'Caposaldo non ha accesso alla fotocamera. Consentilo nelle impostazioni del telefono.',
     galleryDenied: 'Caposaldo non ha accesso alle foto. Consentilo nelle impostazioni del telefono.',

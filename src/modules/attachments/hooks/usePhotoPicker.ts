@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { MAX_PHOTOS_PER_OBJECT } from '../../../config/limits';
+import type { PickedPhotoUri } from '../../../platform/types';
 import { AppError } from '../../../services/AppError';
 import { useAccount, useAppStoreApi, usePlatform } from '../../../store/hooks';
 
 export type PhotoOrigin = 'camera' | 'gallery';
-export type PhotoProblem = 'cameraDenied' | 'galleryDenied' | 'tooLarge' | 'addFailed';
+export type PhotoProblem = 'cameraDenied' | 'galleryDenied' | 'tooLarge' | 'unreadable' | 'addFailed';
 
 interface PhotoPickerOptions {
   projectId: string;
@@ -37,9 +38,13 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
   const isPickerOpen = useRef(false);
   const remainingCount = MAX_PHOTOS_PER_OBJECT - attachmentIds.length;
 
-  const importPhotos = async (uris: string[]): Promise<void> => {
+  const importPhotos = async (uris: PickedPhotoUri[]): Promise<void> => {
     // Some Android galleries ignore the selection limit.
     for (const uri of uris.slice(0, remainingCount)) {
+      if (uri === null) {
+        setProblem('unreadable');
+        continue;
+      }
       try {
         const attachmentId = await services.attachments.importPhoto(uri, { projectId, objectId });
         listedIds.current.add(attachmentId);

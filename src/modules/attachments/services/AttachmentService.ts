@@ -66,8 +66,10 @@ export class AttachmentService {
 
   /** Returns the URI of a photo, or null if its file is not on the device. */
   async getLocalUri(attachmentId: string): Promise<string | null> {
-    const attachment = await readAttachment(this.context.database, attachmentId);
-    return attachment && this.context.fileStorage.getUri(attachment.filePath);
+    const { database, fileStorage } = this.context;
+    const attachment = await readAttachment(database, attachmentId);
+    if (attachment === null || (await fileStorage.getSize(attachment.filePath)) === null) return null;
+    return fileStorage.getUri(attachment.filePath);
   }
 
   /** Returns the URI of a photo of `objectId`, first downloading and keeping it if it is not on the device. */

@@ -47,6 +47,17 @@ test('saves a camera photo with the object', async () => {
   expect(await app.services.attachments.getLocalUri(object.attachmentIds[0])).not.toBeNull();
 });
 
+test('adds the readable photos of a selection and reports the other', async () => {
+  const { platform } = await openFilledForm();
+  const uris = [null, await platform.createTemporaryFile(JPEG_BYTES)];
+  platform.photoSource.pickPhotos.mockResolvedValueOnce({ status: 'picked', uris });
+
+  await pressButton('Gallery');
+
+  expect(await screen.findByTestId('photo-thumbnail')).toBeOnTheScreen();
+  expect(screen.getByText(/A photo was not added: it cannot be read/)).toBeOnTheScreen();
+});
+
 test('deletes the file of a photo when the form is discarded', async () => {
   const app = await openFilledForm();
   await takePhoto(app);
