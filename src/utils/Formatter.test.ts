@@ -6,27 +6,28 @@ const [italian] = getTextArguments('it');
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  [9_999.4, '9,999 m²'],
-  [9_999.9, '1.00 ha'],
-  [17_240, '1.72 ha'],
+  [9_999.4, '9,999\u00A0m²'],
+  [9_999.9, '1.00\u00A0ha'],
+  [17_240, '1.72\u00A0ha'],
 ])('writes an area of %d m² as %s', (squareMeters, expected) => {
   expect(english.formatArea(squareMeters)).toBe(expected);
 });
 
 test.each([
-  [2.04, '2 m'],
-  [12.36, '12.4 m'],
-  [142.4, '142 m'],
-  [999.7, '1.00 km'],
+  [2.04, '2\u00A0m'],
+  [12.36, '12.4\u00A0m'],
+  [142.4, '142\u00A0m'],
+  [999.7, '1.00\u00A0km'],
 ])('writes a length of %d m as %s', (meters, expected) => {
   expect(english.formatLength(meters)).toBe(expected);
 });
 
 test.each([
-  [0, '0 MB'],
-  [900, '0.1 MB'],
-  [2_400_000, '2.4 MB'],
-  [18_200_000_000, '18 GB'],
+  [0, '0\u00A0MB'],
+  [900, '0.1\u00A0MB'],
+  [2_400_000, '2.4\u00A0MB'],
+  [999_600_000, '1\u00A0GB'],
+  [18_200_000_000, '18\u00A0GB'],
 ])('writes %d bytes as %s', (bytes, expected) => {
   expect(english.formatBytes(bytes)).toBe(expected);
 });

@@ -11,7 +11,7 @@ const MEGABYTES_PER_GIGABYTE = 1000;
 const MAX_FRACTION_DIGITS = 10;
 const COORDINATE_FRACTION_DIGITS = 5;
 
-/** Writes numbers, measurements and dates as the reader of `language` expects them. */
+/** Writes numbers, measurements and dates as the reader of `language` expects them. No line breaks before a unit. */
 export class Formatter {
   constructor(
     readonly language: Language,
@@ -28,24 +28,25 @@ export class Formatter {
 
   /** Writes metres, with one decimal below 100 m, and kilometres from 1,000 m. */
   formatLength(meters: number): string {
-    if (Math.round(meters) >= METERS_PER_KILOMETER) return `${this.formatNumber(meters / METERS_PER_KILOMETER, 2)} km`;
+    if (Math.round(meters) >= METERS_PER_KILOMETER)
+      return `${this.formatNumber(meters / METERS_PER_KILOMETER, 2)}\u00A0km`;
     const roundedMeters = meters < 100 ? Math.round(meters * 10) / 10 : Math.round(meters);
-    return `${this.formatNumber(roundedMeters)} m`;
+    return `${this.formatNumber(roundedMeters)}\u00A0m`;
   }
 
   /** Rounds to whole square metres before choosing the unit, so that 9,999.9 m² reads as 1.00 ha. */
   formatArea(squareMeters: number): string {
     const rounded = Math.round(squareMeters);
-    if (rounded < SQUARE_METERS_PER_HECTARE) return `${this.formatNumber(rounded)} m²`;
-    return `${this.formatNumber(rounded / SQUARE_METERS_PER_HECTARE, 2)} ha`;
+    if (rounded < SQUARE_METERS_PER_HECTARE) return `${this.formatNumber(rounded)}\u00A0m²`;
+    return `${this.formatNumber(rounded / SQUARE_METERS_PER_HECTARE, 2)}\u00A0ha`;
   }
 
   /** Writes megabytes or gigabytes. Anything above zero is at least 0.1 MB. */
   formatBytes(bytes: number): string {
     const megabytes = Math.ceil((10 * bytes) / BYTES_PER_MEGABYTE) / 10;
     const [value, unit] =
-      megabytes < MEGABYTES_PER_GIGABYTE ? [megabytes, 'MB'] : [megabytes / MEGABYTES_PER_GIGABYTE, 'GB'];
-    return `${this.formatNumber(value < 10 ? Math.round(value * 10) / 10 : Math.round(value))} ${unit}`;
+      Math.round(megabytes) < MEGABYTES_PER_GIGABYTE ? [megabytes, 'MB'] : [megabytes / MEGABYTES_PER_GIGABYTE, 'GB'];
+    return `${this.formatNumber(value < 10 ? Math.round(value * 10) / 10 : Math.round(value))}\u00A0${unit}`;
   }
 
   /** Writes latitude, then longitude, with a decimal point in every language, as maps and GPS receivers do. */

@@ -28,6 +28,7 @@ export default {
     notNumber: 'Enter a number such as 1234.5, with no thousands separator.',
     ambiguousNumber: 'Write {{thousands}} for thousands, or {{decimals}} for decimals.',
     notInteger: 'Enter a whole number, in digits only.',
+    tooManyDigits: 'This number has too many digits.',
     belowMinimum: 'Enter {{min}} or more.',
     aboveMaximum: 'Enter {{max}} or less.',
     tooLong: 'Too long: {{length}} characters out of {{maxLength}}.',

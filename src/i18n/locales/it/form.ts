@@ -28,6 +28,7 @@ export default {
     notNumber: 'Inserisci un numero come 1234,5, senza separatore delle migliaia.',
     ambiguousNumber: 'Scrivi {{thousands}} se sono migliaia, {{decimals}} se sono decimali.',
     notInteger: 'Inserisci un numero intero, solo cifre.',
+    tooManyDigits: 'Questo numero ha troppe cifre.',
     belowMinimum: 'Il valore minimo è {{min}}.',
     aboveMaximum: 'Il valore massimo è {{max}}.',
     tooLong: 'Testo troppo lungo: {{length}} caratteri su {{maxLength}}.',

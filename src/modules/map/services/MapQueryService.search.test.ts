@@ -32,6 +32,14 @@ test('finds a choice by its label', async () => {
   expect(await searchCodes(services, 'parete', { filter: { layers: [layer] } })).toEqual(['H-1']);
 });
 
+test('finds a choice that has no letter or digit by its label', async () => {
+  const optionLabels = { '++': { it: 'Ottimo', en: 'Excellent' } };
+  const layer = { ...HYDRANTS, fields: [{ key: 'kind', type: 'choice', optionLabels }] };
+  const services = await createServicesWithObjects([buildHydrant('H-1', [0, 0], { kind: '++' })]);
+
+  expect(await searchCodes(services, 'ottimo', { filter: { layers: [layer] } })).toEqual(['H-1']);
+});
+
 test('treats quotes and wildcards as separators', async () => {
   const services = await createServicesWithObjects([buildHydrant('A-1', [0, 0]), buildHydrant('B-1', [5, 0])]);
 

@@ -45,6 +45,11 @@ function buildTermQuery({ prefix, choices }: SearchTerm): SqlFragment {
     ON term >= prefix.value AND term < prefix.value || char(1114111)`;
 }
 
+/** An option such as "++" has no entry in the term index. */
+function isIndexed({ choices }: SearchTerm): boolean {
+  return choices.every(({ options }) => options.every((option) => splitSearchTerms(option).length > 0));
+}
+
 /** Returns those of `terms` that have at most `maxMatchCount` entries in the term index. */
 export async function selectRareTerms(
   database: Database,
@@ -52,7 +57,7 @@ export async function selectRareTerms(
   maxMatchCount: number,
 ): Promise<SearchTerm[]> {
   const rareTerms: SearchTerm[] = [];
-  for (const term of terms) {
+  for (const term of terms.filter(isIndexed)) {
     const query = buildSql`${buildTermQuery(term)} LIMIT 1 OFFSET ${maxMatchCount}`;
     if ((await selectRows(database, query)).length === 0) rareTerms.push(term);
   }

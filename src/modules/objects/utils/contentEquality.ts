@@ -1,4 +1,5 @@
 import type { Attributes, Geometry, ObjectContent } from '../../../types/domain';
+import { getAttributeValue } from './attributeValidation';
 
 /** The server rounds coordinates to 9 decimals, so its copy of an unchanged geometry can differ by this much. */
 const COORDINATE_TOLERANCE_DEGREES = 1e-9;
@@ -19,7 +20,7 @@ export function areGeometriesEqual(first: Geometry, second: Geometry): boolean {
 
 /** A missing key and null both mean that the field has no value. */
 export function isAttributeEqual(first: Attributes, second: Attributes, key: string): boolean {
-  return (first[key] ?? null) === (second[key] ?? null);
+  return getAttributeValue(first, key) === getAttributeValue(second, key);
 }
 
 export function areContentsEqual(first: ObjectContent, second: ObjectContent): boolean {

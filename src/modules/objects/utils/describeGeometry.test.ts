@@ -14,8 +14,8 @@ const polygon = { type: 'Polygon', coordinates: [ring] };
 
 test.each([
   ['the coordinates of a point', point, '46.05000, 11.10000'],
-  ['the length of a line', { type: 'LineString', coordinates: ring.slice(0, 3) }, '30 m'],
-  ['the area of a polygon', polygon, '200 m²'],
+  ['the length of a line', { type: 'LineString', coordinates: ring.slice(0, 3) }, '30\u00A0m'],
+  ['the area of a polygon', polygon, '200\u00A0m²'],
 ])('writes %s', (_description, geometry, expected) => {
   const [format] = getTextArguments('en');
 
@@ -31,5 +31,5 @@ test('does not count the closing vertex of a polygon', () => {
 test('states the accuracy of a geometry placed by GPS', () => {
   const placement = { geometry: point, gpsAccuracyMeters: 2.5 };
 
-  expect(describePlacement(placement, ...getTextArguments('it'))).toBe('Punto · GPS ± 2,5 m');
+  expect(describePlacement(placement, ...getTextArguments('it'))).toBe('Punto · GPS ± 2,5\u00A0m');
 });

@@ -37,3 +37,7 @@ test('parseInteger reads signed digits', () => {
 test.each(['1.000', '1,000', '2,5', '3.0'])('parseInteger refuses %s', (text) => {
   expect(parseInteger(text)).toEqual({ errorCode: 'notInteger' });
 });
+
+test('parseInteger refuses a number that would lose digits', () => {
+  expect(parseInteger('12345678901234567890')).toEqual({ errorCode: 'tooManyDigits' });
+});

@@ -8,7 +8,7 @@ const GROUPED_THOUSANDS_PATTERNS: Record<Language, RegExp> = {
   it: /^[-+]?[1-9]\d{0,2}\.\d{3}$/,
 };
 
-export type NumberInputErrorCode = 'notNumber' | 'notInteger' | 'ambiguousNumber';
+export type NumberInputErrorCode = 'notNumber' | 'notInteger' | 'tooManyDigits' | 'ambiguousNumber';
 export type ParsedNumber = { value: number } | { errorCode: NumberInputErrorCode };
 
 /**
@@ -23,7 +23,9 @@ export function parseDecimal(text: string, language: Language): ParsedNumber {
 
 /** Reads digits only, so that "1.000" is refused rather than read as 1. */
 export function parseInteger(text: string): ParsedNumber {
-  return INTEGER_PATTERN.test(text) ? { value: Number(text) } : { errorCode: 'notInteger' };
+  if (!INTEGER_PATTERN.test(text)) return { errorCode: 'notInteger' };
+  const value = Number(text);
+  return Number.isSafeInteger(value) ? { value } : { errorCode: 'tooManyDigits' };
 }
 
 /** Writes `value` for editing: every digit, the decimal separator of `language` and no grouping. */

@@ -99,3 +99,9 @@ test.each(['mine', 'server'])('merges the geometry and the GPS accuracy of the s
 
   expect(mergeVersions(contents.mine, contents.server, selection)).toEqual(contents[side]);
 });
+
+test('treats a missing field named like a property of Object as empty', () => {
+  const versions = { base: null, mine: buildContent(), server: buildContent({ constructor: null }) };
+
+  expect(compareVersions([{ key: 'constructor' }], versions).fields).toEqual([]);
+});

@@ -6,6 +6,7 @@ import type {
   FieldDef,
   ObjectContent,
 } from '../../../types/domain';
+import { getAttributeValue } from '../../objects/utils/attributeValidation';
 import { areGeometriesEqual, isAttributeEqual } from '../../objects/utils/contentEquality';
 
 /** The two sides of a conflict, and the content that both started from if it is known. */
@@ -48,7 +49,12 @@ export function compareVersions(fields: FieldDef[], versions: ConflictVersions):
       isAttributeEqual(first.attributes, second.attributes, key),
     );
     if (changedBy === null) return [];
-    return { field, mine: mine.attributes[key] ?? null, server: server.attributes[key] ?? null, changedBy };
+    return {
+      field,
+      mine: getAttributeValue(mine.attributes, key),
+      server: getAttributeValue(server.attributes, key),
+      changedBy,
+    };
   });
   const geometryChangedBy = getChangedBy(versions, (first, second) =>
     areGeometriesEqual(first.geometry, second.geometry),
@@ -76,7 +82,7 @@ export function compareVersions(fields: FieldDef[], versions: ConflictVersions):
 export function mergeVersions(mine: ObjectContent, server: ObjectContent, selection: ConflictSelection): ObjectContent {
   const attributes = { ...server.attributes };
   for (const [key, side] of Object.entries(selection.fields)) {
-    if (side === 'mine') attributes[key] = mine.attributes[key] ?? null;
+    if (side === 'mine') attributes[key] = getAttributeValue(mine.attributes, key);
   }
   const { geometry, gpsAccuracyMeters } = selection.geometry === 'mine' ? mine : server;
   return { geometry, gpsAccuracyMeters, attributes, attachmentIds: selection.attachmentIds };
