@@ -16,6 +16,9 @@ export default {
   removeOfflineData: 'Remove offline data',
   removalBlocked_one: 'Sync 1 change before removing.',
   removalBlocked_other: 'Sync {{count, number}} changes before removing.',
+  removalBlockedWithoutAccess_one: '1 change is not synced. Ask your administrator for access, or discard it.',
+  removalBlockedWithoutAccess_other:
+    '{{count, number}} changes are not synced. Ask your administrator for access, or discard them.',
   removalDuringSync: 'Wait for the sync to finish.',
   removalTitle: 'Remove offline data?',
   removalMessage: 'The map, objects and photos of {{name}} are removed from this phone. They stay on the server.',

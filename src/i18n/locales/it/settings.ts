@@ -18,6 +18,9 @@ export default {
   removeOfflineData: 'Rimuovi dati offline',
   removalBlocked_one: 'Prima di rimuovere, sincronizza 1 modifica.',
   removalBlocked_other: 'Prima di rimuovere, sincronizza {{count, number}} modifiche.',
+  removalBlockedWithoutAccess_one: '1 modifica non è sincronizzata. Chiedi l’accesso all’amministratore o scartala.',
+  removalBlockedWithoutAccess_other:
+    '{{count, number}} modifiche non sono sincronizzate. Chiedi l’accesso all’amministratore o scartale.',
   removalDuringSync: 'Attendi la fine della sincronizzazione.',
   removalTitle: 'Rimuovere i dati offline?',
   removalMessage: 'Mappa, oggetti e foto di {{name}} vengono rimossi da questo telefono. Restano sul server.',

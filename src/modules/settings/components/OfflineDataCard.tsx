@@ -48,6 +48,10 @@ export default function OfflineDataCard({ project, onChangeMapDetail }: OfflineD
 
   if (!usage) return null;
   const { tileBytes, photos, pendingCount } = usage;
+  const blockedMessage = project.hasAccess
+    ? t('settings.removalBlocked', { count: pendingCount })
+    : t('settings.removalBlockedWithoutAccess', { count: pendingCount });
+  const blockedHint = project.hasAccess ? t('errors.pendingChanges') : blockedMessage;
 
   return (
     <Card testID={`offline-data-${project.id}`}>
@@ -59,9 +63,7 @@ export default function OfflineDataCard({ project, onChangeMapDetail }: OfflineD
           objects: format.formatBytes(project.objectBytes),
         })}
       />
-      {pendingCount > 0 && (
-        <Banner tone="warning" icon="cloud-upload" message={t('settings.removalBlocked', { count: pendingCount })} />
-      )}
+      {pendingCount > 0 && <Banner tone="warning" icon="cloud-upload" message={blockedMessage} />}
       <View style={styles.actions}>
         {project.hasAccess && (
           <Button
@@ -91,7 +93,7 @@ export default function OfflineDataCard({ project, onChangeMapDetail }: OfflineD
           label={t('settings.removeOfflineData')}
           isBusy={removal.isPending}
           disabled={pendingCount > 0 || isSyncing}
-          disabledHint={isSyncing ? t('settings.removalDuringSync') : t('errors.pendingChanges')}
+          disabledHint={isSyncing ? t('settings.removalDuringSync') : blockedHint}
           onPress={() => setIsConfirming(true)}
         />
       </View>

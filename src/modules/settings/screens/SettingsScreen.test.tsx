@@ -48,6 +48,15 @@ test('blocks the removal while a change is pending', async () => {
   expect(screen.queryByText('Remove offline data?')).not.toBeOnTheScreen();
 });
 
+test('does not ask to sync a project that is no longer granted', async () => {
+  const { services } = await renderSettings({ hasPendingChange: true });
+  services.api.listProjects.mockResolvedValue([]);
+
+  await act(() => services.projects.refresh());
+
+  expect(await screen.findByText(/Ask your administrator for access, or discard it/)).toBeOnTheScreen();
+});
+
 test('names the pending work before signing out', async () => {
   await renderSettings({ hasPendingChange: true });
 
