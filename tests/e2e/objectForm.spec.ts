@@ -10,7 +10,7 @@ import {
   saveForm,
 } from '../support/browser/formFlows';
 import { signInAndOpenProject } from '../support/browser/projectFlows';
-import { openSyncTab, syncNow } from '../support/browser/syncFlows';
+import { addHydrant, openSyncTab, syncNow } from '../support/browser/syncFlows';
 import { buildPosition } from '../support/geometryBuilders';
 import { buildField, TEST_CENTER } from '../support/server/testLayers';
 
@@ -32,13 +32,30 @@ test('acceptance 3: a point is saved only with its required field, then shows as
   await expect(page.getByTestId('pending-badge')).toHaveCount(1);
 });
 
-test('Save scrolls to the first invalid field', async ({ phone, project }) => {
+/** Appends enough fields to the hydrants that the last one, which is required, is off screen. */
+async function addOffscreenRequiredField(project) {
   for (let index = 1; index <= 12; index++) {
     await project.setField(
       'hydrants',
       buildField(`check${index}`, `Check ${index}`, 'text', { required: index === 12 }),
     );
   }
+}
+
+test('the form of a failed change opens at the first invalid field', async ({ phone, project }) => {
+  await signInAndOpenProject(phone, project.operator.email, project.name);
+  await addHydrant(phone, 'H-1', TEST_CENTER);
+  await addOffscreenRequiredField(project);
+  await openSyncTab(phone);
+  await syncNow(phone, 'partial');
+
+  await phone.tapButton(/H-1/);
+
+  await expect(phone.getText('Fill in this field.')).toBeInViewport();
+});
+
+test('Save scrolls to the first invalid field', async ({ phone, project }) => {
+  await addOffscreenRequiredField(project);
   await signInAndOpenProject(phone, project.operator.email, project.name);
   await drawObject(phone, 'Hydrants', TEST_CENTER);
   await getTextField(phone, 'Code').fill('H-1');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
@@ -56,22 +56,27 @@ export default function ObjectForm({ session, results: { editedGeometry, pickedO
     onAdd: (attachmentId) => photos.onChange([...form.getValues('attachmentIds'), attachmentId]),
   });
 
+  const scrollToFirstError = (): void => {
+    const invalidField = layer.fields.find((field) => form.getFieldState(`inputs.${getInputKey(field)}`).invalid);
+    if (invalidField) scroller.scrollToField(invalidField.key);
+  };
+
   const { activeAction, saveError, saveObject } = useObjectFormSave({
     session,
     form,
     placement,
     onSaved: guard.closeScreen,
-    onInvalid: () => {
-      const invalidField = layer.fields.find((field) => form.getFieldState(`inputs.${getInputKey(field)}`).invalid);
-      if (invalidField) scroller.scrollToField(invalidField.key);
-    },
+    onInvalid: scrollToFirstError,
   });
 
   // A schema change can invalidate stored values, which the user should see before pressing Save.
-  const { trigger } = form;
+  const showErrors = useEffectEvent(async () => {
+    await form.trigger();
+    if (storedObject?.failure) scrollToFirstError();
+  });
   useEffect(() => {
-    if (storedObject) void trigger();
-  }, [storedObject, trigger]);
+    if (storedObject) void showErrors();
+  }, [storedObject]);
 
   const handleEditGeometry = (): void =>
     navigation.navigate('GeometryEditor', { projectId: layer.projectId, layerId: layer.id, objectId, ...placement });
