@@ -59,3 +59,12 @@ test('the drawing is still there after leaving its form', async ({ phone, projec
 
   await expect(getReadout(phone)).toContainText('2 vertices');
 });
+
+test('the crosshair marks the centre of the map', async ({ phone, project, page }) => {
+  await signInAndOpenProject(phone, project.operator.email, project.name);
+
+  await startDrawing(phone, 'Zones');
+
+  await phone.waitUntilSettled();
+  expect(await page.getByTestId('crosshair').boundingBox()).toEqual(await page.getByTestId('map-frame').boundingBox());
+});

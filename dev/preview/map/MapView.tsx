@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { MapViewProps } from 'react-native-maps';
 
 import type { MapViewHandle } from '../../../src/platform/types';
-import { fitRegion } from './camera';
+import { fitRegion, resizeMap } from './camera';
 import { LeafletContext, type LeafletContextValue } from './leafletContext';
 import { bindMapEvents } from './mapEvents';
 import { mountedMaps } from './mountedMaps';
@@ -57,7 +57,7 @@ export default function MapView({ ref, ...props }: MapViewProps & RefAttributes<
       // The navigator hides a covered screen, which has no size then.
       if (container.clientHeight === 0) return;
       if (map) {
-        map.invalidateSize();
+        resizeMap(map);
         return;
       }
       map = createLeafletMap(container, propsRef.current);

@@ -36,3 +36,9 @@ export function fitRegion(map: L.Map, region: Region, durationMs?: number): void
   const isInstant = durationMs === 0 || matchMedia('(prefers-reduced-motion: reduce)').matches;
   map.flyToBounds(bounds, { duration: isInstant ? 0.001 : durationMs / 1000 });
 }
+
+/** Adopts the container's new size. A phone keeps the exact centre, which Leaflet alone would round to a pixel. */
+export function resizeMap(map: L.Map): void {
+  const center = map.getCenter();
+  map.invalidateSize().setView(center, map.getZoom(), { reset: true } as L.ZoomPanOptions);
+}

@@ -6,6 +6,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { colors, radius, shadows, spacing } from '../../../config/theme';
 import { AppText } from '../../common/components';
+import type { MapMargins } from '../../map/types';
 import { useCrosshairSnapTarget } from '../hooks/useCrosshairSnapTarget';
 import type { DrawingViewProps } from '../types/drawingController';
 
@@ -13,10 +14,14 @@ const SIZE = 60;
 const RING_RADIUS = 17;
 const TICKS_PATH = 'M30 4V21M30 39V56M4 30H21M39 30H56';
 
+interface CrosshairProps extends DrawingViewProps {
+  mapMargins: MapMargins;
+}
+
 /** Marks the centre of the map, and says when a vertex placed there would snap. */
-export default function Crosshair(props: DrawingViewProps) {
+export default function Crosshair({ mapMargins, ...viewProps }: CrosshairProps) {
   const { t } = useTranslation();
-  const snapTarget = useCrosshairSnapTarget(props);
+  const snapTarget = useCrosshairSnapTarget(viewProps);
   // Sliding along an edge changes the position continuously, and should tick only once.
   const snapKey = snapTarget?.kind === 'vertex' ? String(snapTarget.position) : snapTarget?.kind;
 
@@ -25,7 +30,7 @@ export default function Crosshair(props: DrawingViewProps) {
   }, [snapKey]);
 
   return (
-    <View testID="crosshair" style={styles.frame}>
+    <View testID="crosshair" style={[styles.frame, mapMargins]}>
       <Svg width={SIZE} height={SIZE} fill="none" strokeLinecap="round">
         <Reticle color={colors.card} strokeWidth={5.5} hasRing={!snapTarget} />
         <Reticle color={colors.text} strokeWidth={2.5} hasRing={!snapTarget} />

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radius, shadows, spacing } from '../../../config/theme';
+import { colors, shadows, spacing } from '../../../config/theme';
 import { ConfirmDialog } from '../../common/components';
 import { useBackButton } from '../../common/hooks/useBackButton';
+import type { MapFrame } from '../../map/hooks/useMapFrame';
 import { hasChanges } from '../rules/sessionOperations';
 import type { DrawingController } from '../types/drawingController';
 import AveragingProgress from './AveragingProgress';
@@ -17,12 +18,13 @@ import TrackRecorder from './TrackRecorder';
 
 interface DrawingControlsProps {
   controller: DrawingController;
+  mapFrame: MapFrame;
   /** The map's own controls, shown just above the panel. */
   children?: ReactNode;
 }
 
-/** The top bar, crosshair and panel of a drawing. It must cover the same frame as the map, whose centre it marks. */
-export default function DrawingControls({ controller, children }: DrawingControlsProps) {
+/** The top bar, crosshair and panel of a drawing. It must have the same parent as the map, whose centre it marks. */
+export default function DrawingControls({ controller, mapFrame, children }: DrawingControlsProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [openModal, setOpenModal] = useState<'tools' | 'discard' | null>(null);
@@ -43,12 +45,15 @@ export default function DrawingControls({ controller, children }: DrawingControl
 
   return (
     <View style={styles.frame}>
-      {!isFollowingGps && <Crosshair {...viewProps} />}
+      {!isFollowingGps && <Crosshair {...viewProps} mapMargins={mapFrame.margins} />}
       {session.tool === 'record' && !isAveraging && <TrackRecorder {...viewProps} />}
       <DrawingTopBar {...viewProps} onClosePress={handleClosePress} onToolsPress={() => setOpenModal('tools')} />
       <View style={styles.bottom}>
         {children}
-        <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
+        <View
+          style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
+          onLayout={mapFrame.handlePanelLayout}
+        >
           {isAveraging ? <AveragingProgress controller={controller} /> : <SketchActions {...viewProps} />}
         </View>
       </View>
@@ -77,8 +82,6 @@ const styles = StyleSheet.create({
   panel: {
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
     ...shadows.sheet,
   },

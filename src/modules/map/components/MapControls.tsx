@@ -1,4 +1,5 @@
 import type { Position } from 'geojson';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,16 +13,21 @@ import MapAttribution from './MapAttribution';
 import MapNotice from './MapNotice';
 import ScaleBar from './ScaleBar';
 
+/** The bottom left corner, in which the native map draws Google's logo, or Apple's logo and legal link. */
+const PROVIDER_CREDITS_SIZE = { width: 104, height: 28 };
+
 interface MapControlsProps {
   projectId: string;
   /** The filter and last settled viewport of the `ProjectMap` below. */
   filter: ObjectFilter;
   viewport: Viewport | null;
   onLocate: (position: Position) => void;
+  /** Cards to show between the controls and the map's credits. */
+  children?: ReactNode;
 }
 
 /** The controls along the bottom edge of a `ProjectMap`. */
-export default function MapControls({ projectId, filter, viewport, onLocate }: MapControlsProps) {
+export default function MapControls({ projectId, filter, viewport, onLocate, children }: MapControlsProps) {
   const { t } = useTranslation();
   const tiles = useTilePackage(projectId);
   const { scene, hasFailed, retry } = useMapScene(filter, viewport);
@@ -43,7 +49,8 @@ export default function MapControls({ projectId, filter, viewport, onLocate }: M
         </View>
         <LocateButton onLocate={onLocate} />
       </View>
-      {tiles && <MapAttribution text={tiles.attribution} />}
+      {children}
+      <View style={styles.credits}>{tiles && <MapAttribution text={tiles.attribution} />}</View>
     </View>
   );
 }
@@ -57,6 +64,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
+  },
+  credits: {
+    minHeight: PROVIDER_CREDITS_SIZE.height,
+    justifyContent: 'flex-end',
+    paddingLeft: PROVIDER_CREDITS_SIZE.width,
+    pointerEvents: 'none',
   },
   status: { flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'box-none' },
 });

@@ -9,7 +9,7 @@ import { useMapCamera } from '../hooks/useMapCamera';
 import type { MapCamera, MapSize, Viewport } from '../types';
 import { toPosition } from '../utils/coordinates';
 import { isDuplicateTap, type MapTap } from '../utils/duplicateTaps';
-import { convertBoundsToRegion, convertRegionToViewport } from '../utils/viewport';
+import { convertBoundsToRegion, convertRegionToViewport, createViewport } from '../utils/viewport';
 
 /** Further out the world repeats, and a region no longer tells the zoom. */
 const MIN_CAMERA_ZOOM = 4;
@@ -25,7 +25,7 @@ export interface MapSurfaceProps {
   onPress?: (position: Position, viewport: Viewport) => void;
   /** Called on every frame of a camera move. */
   onViewportChange?: (viewport: Viewport) => void;
-  /** Called at mount and after each camera move. */
+  /** Called at mount, and after each camera move or resize. */
   onViewportSettle?: (viewport: Viewport) => void;
   ref?: Ref<MapCamera>;
   children?: ReactNode;
@@ -45,15 +45,24 @@ export default function MapSurface({
 }: MapSurfaceProps) {
   const { MapView } = usePlatform().map;
   const [initialRegion] = useState(() => convertBoundsToRegion(initialBounds));
-  const regionRef = useRef(initialRegion);
+  const hasFittedInitialRegionRef = useRef(false);
   const viewportRef = useRef(convertRegionToViewport(initialRegion, size, maxZoom));
   const previousTapRef = useRef<MapTap | null>(null);
   const mapRef = useMapCamera(ref, viewportRef, maxZoom);
 
+  const updateViewport = (viewport: Viewport) => {
+    viewportRef.current = viewport;
+    onViewportChange?.(viewport);
+  };
+
   const handleRegionChange = (region: Region) => {
-    regionRef.current = region;
-    viewportRef.current = convertRegionToViewport(region, size, maxZoom + MAX_ZOOM_EXCESS);
-    onViewportChange?.(viewportRef.current);
+    hasFittedInitialRegionRef.current = true;
+    // Only the width gives the zoom, because a region can arrive before the layout event of a new height.
+    updateViewport(convertRegionToViewport({ ...region, latitudeDelta: 0 }, size, maxZoom + MAX_ZOOM_EXCESS));
+  };
+
+  const handleMapReady = () => {
+    hasFittedInitialRegionRef.current = true;
   };
 
   const handleRegionChangeComplete = (region: Region) => {
@@ -61,8 +70,16 @@ export default function MapSurface({
     onViewportSettle?.(viewportRef.current);
   };
 
-  // The native map does not reliably report its first region.
-  const reportViewport = useEffectEvent(() => handleRegionChangeComplete(regionRef.current));
+  // The native map does not reliably report its first region, or a resize, which keeps its centre and zoom.
+  const reportViewport = useEffectEvent(() => {
+    const { center, zoom } = viewportRef.current;
+    updateViewport(
+      hasFittedInitialRegionRef.current
+        ? createViewport(center, zoom, size)
+        : convertRegionToViewport(initialRegion, size, maxZoom + MAX_ZOOM_EXCESS),
+    );
+    onViewportSettle?.(viewportRef.current);
+  });
   useEffect(() => reportViewport(), [size.width, size.height]);
 
   const handleTap = (source: MapTap['source'], position: Position) => {
@@ -93,6 +110,7 @@ export default function MapSurface({
       showsCompass={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={handleMapReady}
       onRegionChange={handleRegionChange}
       onRegionChangeComplete={handleRegionChangeComplete}
       onPress={handleMapPress}

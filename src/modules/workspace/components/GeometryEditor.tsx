@@ -12,13 +12,14 @@ import { createEditingSession } from '../../drawing/rules/sessionFactories';
 import MapControls from '../../map/components/MapControls';
 import ProjectMap from '../../map/components/ProjectMap';
 import StatusBarScrim from '../../map/components/StatusBarScrim';
+import { useMapFrame } from '../../map/hooks/useMapFrame';
 import { useVisibleLayers } from '../../map/hooks/useVisibleLayers';
 import type { MapCamera, Viewport } from '../../map/types';
 import type { PlacedGeometry } from '../../objects/types/objectForm';
 
 const HORIZONTAL_MARGIN_RATIO = 0.4;
-/** Leaves room for the top bar and the panel. */
-const VERTICAL_MARGIN_RATIO = 1.5;
+/** Leaves room for the top bar, its notice and the map's controls. */
+const VERTICAL_MARGIN_RATIO = 1;
 
 interface GeometryEditorProps {
   project: Project;
@@ -46,6 +47,7 @@ export default function GeometryEditor({
   const [initialBounds] = useState(() =>
     expandBounds(computeBounds(getOutline(placement.geometry)), HORIZONTAL_MARGIN_RATIO, VERTICAL_MARGIN_RATIO),
   );
+  const mapFrame = useMapFrame();
   const layers = useVisibleLayers(project.id);
   const filter = useMemo(() => ({ layers }), [layers]);
   const centerMap = (position: Position): void => cameraRef.current?.centerOn(position);
@@ -70,7 +72,7 @@ export default function GeometryEditor({
     <View testID="geometry-editor" style={styles.screen}>
       <ProjectMap
         ref={cameraRef}
-        isFullScreen
+        margins={mapFrame.margins}
         isDimmed
         projectId={project.id}
         filter={filter}
@@ -83,7 +85,7 @@ export default function GeometryEditor({
         <DrawingOverlay controller={controller} />
       </ProjectMap>
       <StatusBarScrim />
-      <DrawingControls controller={controller}>
+      <DrawingControls controller={controller} mapFrame={mapFrame}>
         <MapControls projectId={project.id} filter={filter} viewport={viewport} onLocate={centerMap} />
       </DrawingControls>
     </View>

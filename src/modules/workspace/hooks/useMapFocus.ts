@@ -10,7 +10,7 @@ import { STREET_ZOOM } from '../../map/utils/viewport';
 import { OBJECT_SHEET_HEIGHT_RATIO } from '../../objects/components/ObjectSheet';
 import { useMapObject, type MapObject } from './useMapObject';
 
-/** The share of the map that the toolbar, the guidance card and the map's controls cover. */
+/** The share of the map that the guidance card and the map's controls cover. */
 const GUIDANCE_COVERED_RATIO = 0.3;
 
 /** What the map singles out. Each action also brings its subject into view. */

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, shadows } from '../../../../config/theme';
+import { colors, shadows } from '../../../../config/theme';
 import type { Geometry, Layer } from '../../../../types/domain';
 import { computeBounds, getOutline } from '../../../../utils/bounds';
 import { Button, Screen } from '../../../common/components';
@@ -106,14 +106,8 @@ export default function LinkPicker({ objectId, layer, geometry, linkedObjectIds,
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 3, marginBottom: -radius.sheet },
-  mapControls: { position: 'absolute', left: 0, right: 0, bottom: radius.sheet, pointerEvents: 'box-none' },
+  map: { flex: 3 },
+  mapControls: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   // A fixed share of the screen, so that the map does not resize under the user's finger.
-  panel: {
-    flex: 2,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.card,
-    ...shadows.sheet,
-  },
+  panel: { flex: 2, backgroundColor: colors.card, ...shadows.sheet },
 });

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { doBoundsIntersect } from '../../../../utils/bounds';
 import { useBackButton } from '../../../common/hooks/useBackButton';
+import type { MapFrame } from '../../../map/hooks/useMapFrame';
 import ObjectSheet from '../../../objects/components/ObjectSheet';
 import type { Workspace } from '../../hooks/useWorkspace';
 import { isFilterActive, NO_FILTER } from '../../utils/listFilter';
-import AddressCard from '../address/AddressCard';
-import GuidanceCard from '../guidance/GuidanceCard';
 import StatusNotices from './StatusNotices';
 import Toolbar from './Toolbar';
 import TopBar from './TopBar';
@@ -16,12 +15,13 @@ import WorkspacePanels from './WorkspacePanels';
 
 interface BrowsingControlsProps {
   workspace: Workspace;
-  /** The map's own controls, shown just above the toolbar and its cards. */
+  mapFrame: MapFrame;
+  /** The map's own controls, shown just above the toolbar. */
   children: ReactNode;
 }
 
 /** Everything over the map while nothing is being drawn. */
-export default function BrowsingControls({ workspace, children }: BrowsingControlsProps) {
+export default function BrowsingControls({ workspace, mapFrame, children }: BrowsingControlsProps) {
   const navigation = useNavigation();
   const { project, focus, viewport, panel, setPanel } = workspace;
   const { selectedObjectId, navigationTarget, address } = focus;
@@ -30,11 +30,6 @@ export default function BrowsingControls({ workspace, children }: BrowsingContro
     !isCovered && (address ?? navigationTarget) !== null,
     address ? focus.clearAddress : focus.stopNavigation,
   );
-
-  const handleOpenTarget = (objectId: string) => {
-    focus.stopNavigation();
-    focus.selectObject(objectId);
-  };
 
   return (
     <>
@@ -56,17 +51,9 @@ export default function BrowsingControls({ workspace, children }: BrowsingContro
         </TopBar>
         <View aria-hidden={isCovered} style={styles.bottom}>
           {children}
-          {address && <AddressCard address={address} onClose={focus.clearAddress} />}
-          {navigationTarget && (
-            <GuidanceCard
-              key={navigationTarget.object.localId}
-              target={navigationTarget}
-              onOpen={() => handleOpenTarget(navigationTarget.object.localId)}
-              onStop={focus.stopNavigation}
-            />
-          )}
           <Toolbar
             projectId={project.id}
+            onLayout={mapFrame.handlePanelLayout}
             onAdd={() => setPanel({ kind: 'layerChooser' })}
             onSearchAddress={() => setPanel({ kind: 'addressSearch' })}
             onSync={() => navigation.navigate('SyncCenter')}

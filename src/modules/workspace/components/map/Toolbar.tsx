@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../../../config/theme';
@@ -10,12 +10,13 @@ import ToolbarButton from './ToolbarButton';
 
 interface ToolbarProps {
   projectId: string;
+  onLayout: (event: LayoutChangeEvent) => void;
   onAdd: () => void;
   onSearchAddress: () => void;
   onSync: () => void;
 }
 
-export default function Toolbar({ projectId, onAdd, onSearchAddress, onSync }: ToolbarProps) {
+export default function Toolbar({ projectId, onLayout, onAdd, onSearchAddress, onSync }: ToolbarProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useAppStore((state) => state.isOnline);
@@ -23,7 +24,7 @@ export default function Toolbar({ projectId, onAdd, onSearchAddress, onSync }: T
   const count = usePendingCounts(projectId)?.total ?? 0;
 
   return (
-    <View role="toolbar" style={[styles.toolbar, { paddingBottom: insets.bottom }]}>
+    <View role="toolbar" style={[styles.toolbar, { paddingBottom: insets.bottom }]} onLayout={onLayout}>
       <ToolbarButton
         icon="add-location-alt"
         label={t('map.toolbar.add')}

@@ -9,22 +9,25 @@ import { useWorkspaceDrawing } from '../../../drawing/hooks/useWorkspaceDrawing'
 import MapControls from '../../../map/components/MapControls';
 import ProjectMap from '../../../map/components/ProjectMap';
 import StatusBarScrim from '../../../map/components/StatusBarScrim';
+import { useMapFrame } from '../../../map/hooks/useMapFrame';
 import type { Viewport } from '../../../map/types';
 import { STREET_ZOOM } from '../../../map/utils/viewport';
 import { useSavedView } from '../../hooks/useSavedView';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import BrowsingControls from './BrowsingControls';
+import FocusCards from './FocusCards';
 import FocusLayer from './FocusLayer';
 
 interface WorkspaceViewProps {
   project: Project;
 }
 
-/** The project's map, under the controls for browsing or for drawing. The map keeps its frame in both modes. */
+/** The project's map, under the controls for browsing or for drawing. */
 export default function WorkspaceView({ project }: WorkspaceViewProps) {
   const navigation = useNavigation();
   const [workspace, cameraRef] = useWorkspace(project);
   const { initialBounds, saveBounds } = useSavedView(project);
+  const mapFrame = useMapFrame();
   const drawing = useWorkspaceDrawing({
     project,
     centerMap: (position) => cameraRef.current?.centerOn(position),
@@ -42,7 +45,9 @@ export default function WorkspaceView({ project }: WorkspaceViewProps) {
       filter={workspace.mapFilter}
       viewport={workspace.viewport}
       onLocate={(position) => cameraRef.current?.centerOn(position, STREET_ZOOM)}
-    />
+    >
+      {!drawing.isActive && <FocusCards focus={workspace.focus} />}
+    </MapControls>
   );
 
   return (
@@ -50,7 +55,7 @@ export default function WorkspaceView({ project }: WorkspaceViewProps) {
       {initialBounds && (
         <ProjectMap
           ref={cameraRef}
-          isFullScreen
+          margins={mapFrame.margins}
           projectId={project.id}
           initialBounds={initialBounds}
           filter={workspace.mapFilter}
@@ -66,9 +71,13 @@ export default function WorkspaceView({ project }: WorkspaceViewProps) {
       )}
       <StatusBarScrim />
       {drawing.isActive ? (
-        <DrawingControls controller={drawing}>{mapControls}</DrawingControls>
+        <DrawingControls controller={drawing} mapFrame={mapFrame}>
+          {mapControls}
+        </DrawingControls>
       ) : (
-        <BrowsingControls workspace={workspace}>{mapControls}</BrowsingControls>
+        <BrowsingControls workspace={workspace} mapFrame={mapFrame}>
+          {mapControls}
+        </BrowsingControls>
       )}
     </View>
   );
