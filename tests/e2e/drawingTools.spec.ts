@@ -132,9 +132,9 @@ test('measuring gives a length and an area and creates no object', async ({ phon
   await startMeasuring(phone);
 
   await tapVertices(phone, buildPosition(-30, 0), buildPosition(30, 0), buildPosition(30, 60));
-  await expect(getReadout(phone)).toContainText(/^1(19|20|21) m/);
+  await expect(getReadout(phone)).toContainText(/^1(19|20|21)\sm/);
   await phone.page.getByRole('radio', { name: 'Area' }).click();
-  await expect(getReadout(phone)).toContainText(/^1,[78]\d\d m²/);
+  await expect(getReadout(phone)).toContainText(/^1,[78]\d\d\sm²/);
   await phone.tapButton('Close measuring');
 
   await expect(phone.getButton('Sync')).toBeVisible();

@@ -29,7 +29,7 @@ test('finds an object offline by its code with two taps', async ({ phone, page }
 test('lists the nearest objects first', async ({ phone }) => {
   await openObjectList(phone);
 
-  await expect(getObjectRows(phone)).toContainText([/IDR-0413.*30 m/, /IDR-0414.*70 m/, /IDR-0412.*120 m/]);
+  await expect(getObjectRows(phone)).toContainText([/IDR-0413.*30\sm/, /IDR-0414.*70\sm/, /IDR-0412.*120\sm/]);
 });
 
 test('applies the filters of the list to the map', async ({ phone, page }) => {

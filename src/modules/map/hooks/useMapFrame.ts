@@ -9,10 +9,13 @@ export interface MapFrame {
   handlePanelLayout(event: LayoutChangeEvent): void;
 }
 
-/** Fits a screen's map above its bottom panel, which must not cover Google's logo or Apple's legal link. */
-export function useMapFrame(): MapFrame {
+/**
+ * Fits a screen's map above its bottom panel, which must not cover Google's logo or Apple's legal link.
+ * `estimatedPanelHeight` applies until the panel is measured, for a map that fits its initial bounds before that.
+ */
+export function useMapFrame(estimatedPanelHeight = 0): MapFrame {
   const insets = useSafeAreaInsets();
-  const [panelHeight, setPanelHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(estimatedPanelHeight);
 
   return {
     // Apple Maps centres its region on the safe area, which would put the reported centre beside the crosshair.

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -25,6 +25,7 @@ export default function DownloadScreen({ navigation, route }: RootScreenProps<'D
   const { project, plan, availableBytes, setZoomMax, error, retry } = useDownloadPlan(projectId);
   const { state, startDownload, cancelDownload } = useProjectDownload(projectId);
   const [dialog, setDialog] = useState<'lowStorage' | 'leave' | null>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const isRunning = state.status === 'running';
   const header = { title: t('download.title'), subtitle: project?.name, onBack: navigation.goBack };
 
@@ -38,6 +39,11 @@ export default function DownloadScreen({ navigation, route }: RootScreenProps<'D
   function handleCancel() {
     setDialog(null);
     cancelDownload();
+  }
+
+  // On a small phone, a notice or the progress in the footer would otherwise cover the figures.
+  function handleScrollViewLayout() {
+    if (state.status !== 'ready' || plan?.isStorageLow) scrollViewRef.current?.scrollToEnd();
   }
 
   function renderFooter() {
@@ -75,7 +81,7 @@ export default function DownloadScreen({ navigation, route }: RootScreenProps<'D
 
   return (
     <Screen {...header} isScrollable={false} footer={renderFooter()}>
-      <ScrollView>
+      <ScrollView ref={scrollViewRef} onLayout={handleScrollViewLayout}>
         {project && <ExtentMap project={project} basemap={plan?.basemap} />}
         <View style={styles.cards}>
           {plan?.availableZooms.length === 0 && <Banner tone="info" icon="grid-on" message={t('download.noBasemap')} />}

@@ -3,8 +3,8 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../../store/hooks';
-import type { Layer, Project } from '../../../types/domain';
-import { computeBounds, expandBounds, getOutline } from '../../../utils/bounds';
+import type { Geometry, Layer, Project } from '../../../types/domain';
+import { computeBounds, expandBounds, getOutline, type Bounds } from '../../../utils/bounds';
 import DrawingControls from '../../drawing/components/DrawingControls';
 import DrawingOverlay from '../../drawing/components/DrawingOverlay';
 import { useDrawingController } from '../../drawing/hooks/useDrawingController';
@@ -18,8 +18,16 @@ import type { MapCamera, Viewport } from '../../map/types';
 import type { PlacedGeometry } from '../../objects/types/objectForm';
 
 const HORIZONTAL_MARGIN_RATIO = 0.4;
-/** Leaves room for the top bar, its notice and the map's controls. */
-const VERTICAL_MARGIN_RATIO = 1;
+/** Leaves room for the top bar and its notice. */
+const TOP_MARGIN_RATIO = 1.3;
+const BOTTOM_MARGIN_RATIO = 0.5;
+const ESTIMATED_PANEL_HEIGHT = 210;
+
+function computeInitialBounds(geometry: Geometry): Bounds {
+  const [west, south, east, north] = expandBounds(computeBounds(getOutline(geometry)), HORIZONTAL_MARGIN_RATIO, 0);
+  const height = north - south;
+  return [west, south - height * BOTTOM_MARGIN_RATIO, east, north + height * TOP_MARGIN_RATIO];
+}
 
 interface GeometryEditorProps {
   project: Project;
@@ -44,10 +52,8 @@ export default function GeometryEditor({
   const [session, setSession] = useState(() =>
     createEditingSession(layer, placement.geometry, placement.gpsAccuracyMeters),
   );
-  const [initialBounds] = useState(() =>
-    expandBounds(computeBounds(getOutline(placement.geometry)), HORIZONTAL_MARGIN_RATIO, VERTICAL_MARGIN_RATIO),
-  );
-  const mapFrame = useMapFrame();
+  const [initialBounds] = useState(() => computeInitialBounds(placement.geometry));
+  const mapFrame = useMapFrame(ESTIMATED_PANEL_HEIGHT);
   const layers = useVisibleLayers(project.id);
   const filter = useMemo(() => ({ layers }), [layers]);
   const centerMap = (position: Position): void => cameraRef.current?.centerOn(position);
