@@ -28,6 +28,8 @@ export function getObjectSheet(phone: Phone): Locator {
 
 export async function openObjectSheet(phone: Phone, position: [number, number]): Promise<void> {
   await phone.tapCoordinate(position);
+  // The sheet of the previous object stays open until the tapped one has been read.
+  await phone.waitUntilSettled();
   await expect(getObjectSheet(phone).getByRole('heading')).toBeVisible();
 }
 
