@@ -9,25 +9,13 @@ from uuid import UUID
 import shapely
 from shapely import Geometry, Point
 
-from caposaldo.exports.columns import build_unique_name
 from caposaldo.imports.device_edits import DeviceEdit
+from caposaldo.imports.identity import ExportedObject, get_exported_version
 from caposaldo.imports.matching import StoredObject, find_changed_values, is_same_position
 from caposaldo.imports.records import Records
 from caposaldo.imports.schemas import ValueConflict
 from caposaldo.projects.fields import AttributeValue
 from caposaldo.projects.models import Layer
-
-
-def read_exported_versions(records: Records, layer: Layer) -> dict[tuple[int, str], int]:
-    """Return the version at which an export wrote each row, by row index and object id. Other files give none."""
-    keys = [field.key for field in layer.fields]
-    cells_by_name = {column.name: column.cells for column in records.table.columns}
-    ids, versions = (cells_by_name.get(build_unique_name(name, keys), []) for name in ("id", "version"))
-    return {
-        (index, str(object_id)): int(str(version))
-        for index, (object_id, version) in enumerate(zip(ids, versions, strict=False))
-        if str(version).isdecimal()
-    }
 
 
 def describe_value(value: AttributeValue) -> str:
@@ -41,7 +29,13 @@ def describe_geometry(geometry: Geometry) -> str:
 
 
 def resolve_row_conflicts(
-    records: Records, index: int, stored: StoredObject, edits: list[DeviceEdit], key: str, replaceable_version: int
+    records: Records,
+    index: int,
+    stored: StoredObject,
+    edits: list[DeviceEdit],
+    key: str,
+    replaceable_version: int,
+    required_keys: set[str],
 ) -> list[ValueConflict]:
     """Remove from row `index` what would replace the work of an edit that is newer than `replaceable_version`."""
     conflicts = []
@@ -51,7 +45,8 @@ def resolve_row_conflicts(
     for field_key, file_value in find_changed_values(stored.attributes, attributes).items():
         stored_value = stored.attributes.get(field_key)
         if versions := [edit.version for edit in edits if edit.has_set_value(field_key, stored_value)]:
-            is_kept = max(versions) > replaceable_version
+            is_valid = stored_value is not None or field_key not in required_keys
+            is_kept = is_valid and max(versions) > replaceable_version
             values = describe_value(stored_value), describe_value(file_value)
             conflicts.append(ValueConflict(*row, records.field_columns[field_key].name, *values, is_kept))
             if is_kept:
@@ -75,6 +70,7 @@ def resolve_conflicts(
     layer: Layer,
     matches: list[StoredObject | None],
     edits: list[DeviceEdit],
+    exported_objects: dict[int, ExportedObject],
     key: str,
     overwrite: bool,
 ) -> list[ValueConflict]:
@@ -82,31 +78,14 @@ def resolve_conflicts(
     edits_by_object: dict[UUID, list[DeviceEdit]] = defaultdict(list)
     for edit in edits:
         edits_by_object[edit.object_id].append(edit)
-    exported_versions = read_exported_versions(records, layer)
+    required_keys = {field.key for field in layer.fields if field.required}
 
     conflicts = []
     for index, stored in enumerate(matches):
         if stored and stored.id in edits_by_object:
-            replaceable_version = stored.version if overwrite else exported_versions.get((index, str(stored.id)), 0)
+            exported = exported_objects.get(records.table.row_numbers[index])
+            replaceable_version = stored.version if overwrite else get_exported_version(exported, stored)
             conflicts += resolve_row_conflicts(
-                records, index, stored, edits_by_object[stored.id], key, replaceable_version
+                records, index, stored, edits_by_object[stored.id], key, replaceable_version, required_keys
             )
     return conflicts
-
-
-def skip_removed_keys(
-    records: Records, matches: list[StoredObject | None], edits: list[DeviceEdit], key: str
-) -> tuple[Records, list[StoredObject | None]]:
-    """Return the rows and their matches, without those that would create again what a device deleted or renamed."""
-    removed_values = {edit.get_old_value(key) for edit in edits if edit.deleted or edit.has_changed_value(key)} - {None}
-    indexes = [
-        index
-        for index, stored in enumerate(matches)
-        if stored or records.attributes[index].get(key) not in removed_values
-    ]
-    if skipped_count := len(matches) - len(indexes):
-        records.table.notices.append(
-            f"Skipped rows whose object a phone has deleted or given another key: {skipped_count}. "
-            "--overwrite-phone-edits adds them as new objects."
-        )
-    return records.select_rows(indexes), [matches[index] for index in indexes]

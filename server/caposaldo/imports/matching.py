@@ -83,10 +83,10 @@ def reject_duplicate_rows(records: Records, stored_objects: list[StoredObject]) 
         )
 
 
-def match_stored_objects(session: Session, layer: Layer, records: Records, key: str) -> list[StoredObject | None]:
+def match_stored_objects(records: Records, stored_objects: list[StoredObject], key: str) -> list[StoredObject | None]:
     """Return the stored object of each row, or None for a new one. A missing or repeated key is a row error."""
     stored_by_value: dict[AttributeValue, list[StoredObject]] = defaultdict(list)
-    for stored in list_stored_objects(session, layer):
+    for stored in stored_objects:
         stored_by_value[normalize_value(stored.attributes.get(key))].append(stored)
 
     table, column_name = records.table, records.field_columns[key].name

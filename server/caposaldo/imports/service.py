@@ -10,9 +10,10 @@ import shapely
 from sqlmodel import Session, func, select
 
 from caposaldo.core.errors import InputError
-from caposaldo.imports.conflicts import resolve_conflicts, skip_removed_keys
+from caposaldo.imports.conflicts import resolve_conflicts
 from caposaldo.imports.device_edits import list_device_edits
 from caposaldo.imports.errors import InvalidRowsError
+from caposaldo.imports.identity import read_exported_objects, reject_changed_keys, skip_removed_keys
 from caposaldo.imports.matching import (
     StoredObject,
     decode_stored_geometries,
@@ -97,14 +98,19 @@ def import_objects(
     row_count = len(records.attributes)
     matches: list[StoredObject | None] = [None] * row_count
     conflicts: list[ValueConflict] = []
+    stored_objects = list_stored_objects(session, layer)
     if key:
         records.require_columns([key])
-        matches = match_stored_objects(session, layer, records, key)
+        matches = match_stored_objects(records, stored_objects, key)
         edits = list_device_edits(session, layer)
-        conflicts = resolve_conflicts(records, layer, matches, edits, key, options.overwrite_phone_edits)
+        exported_objects = read_exported_objects(records, layer)
         if not options.overwrite_phone_edits:
-            records, matches = skip_removed_keys(records, matches, edits, key)
-    elif stored_objects := list_stored_objects(session, layer):
+            records, matches = skip_removed_keys(records, matches, edits, exported_objects, key)
+        reject_changed_keys(records, stored_objects, exported_objects, key)
+        conflicts = resolve_conflicts(
+            records, layer, matches, edits, exported_objects, key, options.overwrite_phone_edits
+        )
+    elif stored_objects:
         reject_duplicate_rows(records, stored_objects)
         records.table.notices.append(
             f"Objects already in the layer: {len(stored_objects)}. Without --key-field, every row is a new object."

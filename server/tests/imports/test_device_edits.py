@@ -3,11 +3,19 @@
 import pytest
 from openpyxl import load_workbook
 
-from caposaldo.imports.conflicts import read_exported_versions
+from caposaldo.imports.identity import read_exported_objects
 from caposaldo.imports.records import read_records
 from caposaldo.imports.schemas import ImportOptions
 from tests.support.api import create_object, delete_object, update_object
-from tests.support.exchange import export_file, import_file, list_attributes, list_geometries, list_objects, write_text
+from tests.support.exchange import (
+    export_file,
+    find_row_errors,
+    import_file,
+    list_attributes,
+    list_geometries,
+    list_objects,
+    write_text,
+)
 from tests.support.factories import EXTENT
 
 HEADER = "code,pressure,couplings,x,y"
@@ -136,7 +144,7 @@ def test_every_export_format_carries_the_version_of_its_rows(session, hydrants, 
 
     records = read_records(path, hydrants.fields, [hydrants.key], EXTENT, ImportOptions())
 
-    assert read_exported_versions(records, hydrants) == {(0, object_id): 1}
+    assert list(read_exported_objects(records, hydrants).values()) == [(object_id, 1)]
 
 
 def test_corrected_export_keeps_a_value_synced_after_it(session, hydrants, edit_on_phone, tmp_path):
@@ -193,3 +201,59 @@ def test_overwrite_option_brings_back_the_value_of_the_file(session, hydrants, i
     import_rows(ORIGINAL_ROW, overwrite_phone_edits=True)
 
     assert list_attributes(session, hydrants)[0]["pressure"] == 4
+
+
+def test_same_file_skips_the_objects_whose_keys_a_phone_swapped(session, hydrants, operator_client, import_rows):
+    rows = (ORIGINAL_ROW, "B,9,,11.06,46.06")
+    import_rows(*rows)
+    first, second = (str(feature_object.id) for feature_object in list_objects(session, hydrants))
+    update_object(operator_client, hydrants, first, 1, attributes={"code": "B", "pressure": 4}).raise_for_status()
+    update_object(operator_client, hydrants, second, 1, attributes={"code": "A", "pressure": 9}).raise_for_status()
+
+    assert import_rows(*rows).updated_count == 0
+
+
+@pytest.fixture
+def replace_on_phone(operator_client, hydrants, object_id):
+    delete_object(operator_client, object_id, 1)
+    create_object(operator_client, hydrants, attributes={"code": "A"}, geometry=MOVED_POINT)
+
+
+@pytest.mark.usefixtures("replace_on_phone")
+def test_row_of_a_deleted_object_does_not_fill_its_replacement(import_rows):
+    assert import_rows(ORIGINAL_ROW).updated_count == 0
+
+
+@pytest.mark.usefixtures("replace_on_phone")
+def test_export_of_a_replacement_updates_it(session, hydrants, tmp_path):
+    path = export_file(session, [hydrants], tmp_path / "export.xlsx")
+    set_exported_pressure(path, 7)
+
+    assert import_file(session, hydrants, path, key_field="code").updated_count == 1
+
+
+@pytest.mark.usefixtures("object_id")
+def test_duplicate_key_deleted_on_a_phone_does_not_skip_the_original(hydrants, operator_client, import_rows):
+    delete_object(operator_client, create_object(operator_client, hydrants, attributes={"code": "A"}), 1)
+
+    assert import_rows("A,6,,11.05,46.05").updated_count == 1
+
+
+def test_export_with_a_changed_key_is_refused(session, hydrants, operator_client, tmp_path):
+    create_object(operator_client, hydrants, attributes={"code": "IDR-41"})
+    path = export_file(session, [hydrants], tmp_path / "export.csv")
+    path.write_bytes(path.read_bytes().replace(b"IDR-41", b"IDR-0041"))
+
+    errors = find_row_errors(session, hydrants, path, key_field="code")
+
+    assert "key 'IDR-0041' differs from the key 'IDR-41'" in str(errors)
+
+
+def test_file_fills_a_cleared_field_that_became_required(session, hydrants, import_rows, edit_on_phone):
+    edit_on_phone({"pressure": None})
+    hydrants.fields = [field.model_copy(update={"required": field.key == "pressure"}) for field in hydrants.fields]
+    session.commit()
+
+    import_rows("A,5,,11.05,46.05")
+
+    assert list_attributes(session, hydrants) == [{"code": "A", "pressure": 5}]
