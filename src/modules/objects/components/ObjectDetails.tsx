@@ -7,6 +7,7 @@ import { useAccount, useAccountQuery } from '../../../store/hooks';
 import type { FeatureObject, Layer } from '../../../types/domain';
 import PhotoGrid from '../../attachments/components/PhotoGrid';
 import { AppText, Banner, Button, FieldLabel } from '../../common/components';
+import { useAuthorName } from '../../common/hooks/useAuthorName';
 import { useFormat } from '../../common/hooks/useFormat';
 import { formatGeometryMeasure } from '../utils/describeGeometry';
 import { getObjectTitle } from '../utils/getObjectTitle';
@@ -26,6 +27,7 @@ interface ObjectDetailsProps {
 export default function ObjectDetails({ object, layer, onSelectObject, onStartNavigation }: ObjectDetailsProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const getAuthorName = useAuthorName();
   const navigation = useNavigation();
   const { user } = useAccount();
   const objectId = object.localId;
@@ -78,7 +80,7 @@ export default function ObjectDetails({ object, layer, onSelectObject, onStartNa
       <AppText variant="caption" color={colors.textSecondary} style={styles.section}>
         {isEditedByUser
           ? t('objects.editedByYou', { time })
-          : t('objects.editedBy', { name: object.updatedByName, time })}
+          : t('objects.editedBy', { name: getAuthorName(object.updatedByName), time })}
       </AppText>
     </>
   );

@@ -40,6 +40,12 @@ test.each([
   expect(screen.getByText(expected)).toBeVisible();
 });
 
+test('names the organization as the author of an import', async () => {
+  await renderSheet(await createTestApp({ objects: [{ ...hydrant, updatedByName: 'Import' }] }));
+
+  expect(screen.getByText(/^Edited by Test Utility /)).toBeVisible();
+});
+
 test('marks each field without a value', async () => {
   await renderSheet(await createTestApp({ objects: [hydrant] }));
 

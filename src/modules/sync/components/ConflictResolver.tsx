@@ -8,6 +8,7 @@ import { spacing } from '../../../config/theme';
 import { useAccount, useAppStore, useIsReadOnly } from '../../../store/hooks';
 import type { ConflictDetails, ConflictSide } from '../../../types/domain';
 import { Banner, Button, Screen } from '../../common/components';
+import { useAuthorName } from '../../common/hooks/useAuthorName';
 import { useErrorMessage } from '../../common/hooks/useErrorMessage';
 import { useFormat } from '../../common/hooks/useFormat';
 import { showToast } from '../../common/toasts';
@@ -25,6 +26,7 @@ interface ConflictResolverProps {
 export default function ConflictResolver({ details, onClose }: ConflictResolverProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const getAuthorName = useAuthorName();
   const getErrorMessage = useErrorMessage();
   const startSync = useStartSync();
   const { conflicts } = useAccount().services;
@@ -91,7 +93,7 @@ export default function ConflictResolver({ details, onClose }: ConflictResolverP
         tone="warning"
         icon={isMergeable ? 'call-split' : 'delete-outline'}
         message={t(`conflicts.explanation.${kind}`, {
-          name: server.updatedByName,
+          name: getAuthorName(server.updatedByName),
           time: format.formatDateTime(server.updatedAt),
         })}
       />

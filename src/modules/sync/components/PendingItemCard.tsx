@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../config/theme';
 import type { NamedObject, PendingItem } from '../../../types/domain';
 import { AppText, Badge, Button, Card, ListRow, SyncStateBadge, type IconName } from '../../common/components';
+import { useAuthorName } from '../../common/hooks/useAuthorName';
 import { useErrorMessage } from '../../common/hooks/useErrorMessage';
 import { useFormat } from '../../common/hooks/useFormat';
 import { getObjectTitle } from '../../objects/utils/getObjectTitle';
@@ -29,6 +30,7 @@ interface PendingItemCardProps {
 export default function PendingItemCard({ item, hasDiscardAction = false }: PendingItemCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const getAuthorName = useAuthorName();
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const [areDetailsVisible, setAreDetailsVisible] = useState(false);
@@ -46,7 +48,7 @@ export default function PendingItemCard({ item, hasDiscardAction = false }: Pend
 
   function getReason(): string | null {
     if (!conflict) return failure && getErrorMessage(failure.code);
-    const change = { name: conflict.updatedByName, time: format.formatDateTime(conflict.updatedAt) };
+    const change = { name: getAuthorName(conflict.updatedByName), time: format.formatDateTime(conflict.updatedAt) };
     return conflict.deleted ? t('sync.deletedBy', change) : t('sync.changedBy', change);
   }
 
