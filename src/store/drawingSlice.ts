@@ -1,4 +1,5 @@
 import { createDrawingSession, createMeasuringSession } from '../modules/drawing/rules/sessionFactories';
+import { pauseRecording } from '../modules/drawing/rules/sessionOperations';
 import { replaceDrawingRecord } from '../modules/drawing/services/drawingRecovery';
 import type { DrawingLayer, DrawingSession, SessionUpdater } from '../modules/drawing/types/drawingSession';
 import type { SliceCreator } from './types';
@@ -12,7 +13,7 @@ export interface DrawingSlice {
   startMeasuring(): void;
   resumeDrawing(session: DrawingSession): void;
   updateDrawing(updater: SessionUpdater): void;
-  /** Stores the drawing, so that it reopens after the user has signed in again. */
+  /** Pauses and stores the drawing, so that it reopens after the user has signed in again. */
   interruptDrawing(): void;
   clearDrawing(): void;
   setEditingSession(session: DrawingSession | null): void;
@@ -36,7 +37,7 @@ export const createDrawingSlice: SliceCreator<DrawingSlice> = () => (set, get) =
       const { drawingSession } = get();
       if (drawingSession) setSession(updater(drawingSession));
     },
-    interruptDrawing: () => get().updateDrawing((session) => ({ ...session, isInterrupted: true })),
+    interruptDrawing: () => get().updateDrawing((session) => ({ ...pauseRecording(session), isInterrupted: true })),
     clearDrawing: () => setSession(null),
     setEditingSession: (editingSession) => set({ editingSession }),
   };

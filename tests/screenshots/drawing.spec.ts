@@ -67,6 +67,9 @@ test('placing a point', async ({ phone, capture }) => {
   await waitForGpsStatus(phone, 'poor', '18 m');
   await phone.tapButton(phone.t('drawing.actions.placeGpsPoint'));
   await capture('drawing-fix-refused');
+  await phone.setDevice({ fontScale: 1.3 });
+  await capture('drawing-notice-large-text');
+  await phone.setDevice({ fontScale: 1 });
 
   await phone.setGpsFix(buildPosition(-30, 40));
   await waitForGpsStatus(phone, 'good');

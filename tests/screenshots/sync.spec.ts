@@ -83,6 +83,7 @@ test('conflicts, failures and the team', async ({ phone, project, capture }) => 
 
   await openSyncTab(phone);
   await phone.tapButton(new RegExp(`^${phone.t('sync.pendingList')}`));
+  await expect(phone.getText(phone.t('objects.deleted'))).not.toBeInViewport();
   await capture('sync-pending-list');
   await phone.getButton(phone.t('sync.discard')).first().click();
   await capture('sync-discard-dialog');

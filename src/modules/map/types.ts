@@ -4,13 +4,13 @@ import type { FeatureObject, Geometry, Layer, LayerColor } from '../../types/dom
 import type { Bounds } from '../../utils/bounds';
 import type { CoordinatePair } from '../../utils/positions';
 
-/** The size of a map view in density-independent pixels. */
 /** The parts of its parent that a map leaves free. */
 export interface MapMargins {
   marginTop: number;
   marginBottom: number;
 }
 
+/** The size of a map view in density-independent pixels. */
 export interface MapSize {
   width: number;
   height: number;

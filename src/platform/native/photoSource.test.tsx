@@ -14,6 +14,7 @@ jest.mock('./photoEncoder', () => ({ encodePhoto: jest.fn() }));
 const deleteFile = jest.fn();
 
 beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   File.mockImplementation(() => ({ delete: deleteFile }));
   encodePhoto.mockImplementation(async (uri) => `${uri}.jpg`);
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'first' }, { uri: 'second' }] });
@@ -26,7 +27,6 @@ test('returns the other photos when one cannot be encoded', async () => {
 });
 
 test("returns a photo when the picker's copy cannot be deleted", async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   deleteFile.mockImplementationOnce(() => {
     throw new Error('permission denied');
   });

@@ -11,13 +11,15 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', q
 async function encodeAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<PickedPhotoUri[]> {
   const uris: PickedPhotoUri[] = [];
   for (const asset of assets) {
-    uris.push(await encodePhoto(asset.uri).catch(() => null));
+    let uri: PickedPhotoUri = null;
     try {
+      uri = await encodePhoto(asset.uri);
       // The picker's full-size copy takes several megabytes of the cache directory.
       new File(asset.uri).delete();
     } catch (error) {
       console.warn(error);
     }
+    uris.push(uri);
   }
   return uris;
 }

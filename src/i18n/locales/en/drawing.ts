@@ -57,7 +57,7 @@ export default {
     collinear: 'The vertices lie on one straight line and enclose no area.',
     invalidHole: 'A hole crosses an edge or lies outside the polygon.',
     duplicateVertex: 'There is already a vertex here.',
-    outsideExtent: 'More than 1 km outside the project area. You can still continue.',
+    outsideExtent: 'More than 1 km outside the project area. You can go on.',
     recording: 'Recording. Keep the app open while you walk.',
     recovered: 'Your unfinished drawing was recovered.',
     selectVertex: 'Tap a vertex to move it, or + to insert one.',
@@ -68,7 +68,7 @@ export default {
     noFix: 'No GPS position yet. Wait under open sky.',
     stale: 'The last GPS position is too old. Wait for a new one.',
     unknownAccuracy: 'The GPS accuracy is unknown. Wait for a better position.',
-    inaccurate: 'GPS accuracy is {{accuracy}}, worse than your {{threshold}} threshold. Wait for a better position.',
+    inaccurate: 'GPS accuracy is {{accuracy}}, worse than your {{threshold}} threshold.',
   },
   discard: {
     title: { create: 'Discard this drawing?', edit: 'Discard these changes?', measure: 'Discard this measurement?' },

@@ -59,7 +59,7 @@ export default {
     collinear: 'I vertici sono allineati e non racchiudono una superficie.',
     invalidHole: 'Un’isola interna interseca un lato o esce dal poligono.',
     duplicateVertex: 'Qui c’è già un vertice.',
-    outsideExtent: 'Oltre 1 km fuori dall’area del progetto. Puoi proseguire comunque.',
+    outsideExtent: 'Oltre 1 km fuori dal progetto. Puoi proseguire.',
     recording: 'Rilievo in corso. Tieni aperta l’app mentre cammini.',
     recovered: 'Il disegno non finito è stato recuperato.',
     selectVertex: 'Tocca un vertice per spostarlo, o + per inserirne uno.',
@@ -70,8 +70,7 @@ export default {
     noFix: 'Ancora nessuna posizione GPS. Attendi a cielo aperto.',
     stale: 'L’ultima posizione GPS non è recente. Attendine una nuova.',
     unknownAccuracy: 'Precisione GPS sconosciuta. Attendi una posizione migliore.',
-    inaccurate:
-      'La precisione GPS è di {{accuracy}}, oltre la soglia di {{threshold}}. Attendi una posizione migliore.',
+    inaccurate: 'Precisione GPS di {{accuracy}}, oltre la soglia di {{threshold}}.',
   },
   discard: {
     title: { create: 'Scartare il disegno?', edit: 'Scartare le modifiche?', measure: 'Scartare la misura?' },

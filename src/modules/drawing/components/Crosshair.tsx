@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
   frame: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   label: {
     position: 'absolute',
-    bottom: '50%',
-    marginBottom: SIZE / 2 + spacing.xs,
+    top: '50%',
+    marginTop: SIZE / 2 + spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs / 2,
     borderRadius: radius.pill,

@@ -45,9 +45,9 @@ export default function DrawingControls({ controller, mapFrame, children }: Draw
 
   return (
     <View style={styles.frame}>
-      {!isFollowingGps && <Crosshair {...viewProps} mapMargins={mapFrame.margins} />}
       {session.tool === 'record' && !isAveraging && <TrackRecorder {...viewProps} />}
       <DrawingTopBar {...viewProps} onClosePress={handleClosePress} onToolsPress={() => setOpenModal('tools')} />
+      {!isFollowingGps && <Crosshair {...viewProps} mapMargins={mapFrame.margins} />}
       <View style={styles.bottom}>
         {children}
         <View

@@ -69,6 +69,15 @@ test('a finished track ignores fixes while its form is open', async () => {
   expect(getDrawnVertices(app)).toEqual(TRACK);
 });
 
+test('an interrupted track ignores fixes', async () => {
+  const app = await recordTrack();
+  await act(async () => app.store.getState().interruptDrawing());
+
+  await emitFix(app, 20, 0);
+
+  expect(getDrawnVertices(app)).toEqual(TRACK);
+});
+
 test('the recovery record holds the track', async () => {
   const app = await recordTrack();
 

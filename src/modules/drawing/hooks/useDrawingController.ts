@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useErrorMessage } from '../../common/hooks/useErrorMessage';
 import { showToast } from '../../common/toasts';
 import { computePlanarDistance, findNearestItem, roundPosition } from '../../../utils/planarGeometry';
-import { isPlacingByHand, placeVertex, selectTool } from '../rules/sessionOperations';
+import { isPlacingByHand, pauseRecording, placeVertex } from '../rules/sessionOperations';
 import { completeSketch } from '../rules/sketchGeometry';
 import { isOnCurrentVertex } from '../rules/snapping';
 import { activateHandle, findTappedHandle, listVertexHandles, type VertexHandle } from '../rules/vertexHandles';
@@ -98,7 +98,7 @@ export function useDrawingController({ onFinish, onClose, ...options }: DrawingC
       if (!session?.layer) return;
       const result = completeSketch(session.geometryType, session.rings);
       if ('error' in result) return setRejection({ code: result.error });
-      updateSession((current) => (current.tool === 'record' ? selectTool(current, 'add') : current));
+      updateSession(pauseRecording);
       onFinish({ layerId: session.layer.id, ...result });
     },
 

@@ -97,6 +97,10 @@ export function selectTool(session: DrawingSession, tool: DrawingTool): DrawingS
   return { ...session, tool, selectedVertex: null, hasTrack: session.hasTrack || tool === 'record' };
 }
 
+export function pauseRecording(session: DrawingSession): DrawingSession {
+  return session.tool === 'record' ? selectTool(session, 'add') : session;
+}
+
 /** Returns whether a tap or the crosshair would place a vertex. */
 export function isPlacingByHand({ tool, selectedVertex }: DrawingSession): boolean {
   return tool === 'add' || (tool === 'edit' && selectedVertex !== null);

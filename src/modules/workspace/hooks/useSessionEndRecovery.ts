@@ -6,11 +6,15 @@ import { completeSketch } from '../../drawing/rules/sketchGeometry';
 import type { DrawingSession } from '../../drawing/types/drawingSession';
 import type { ObjectFormSnapshot, PlacedGeometry } from '../../objects/types/objectForm';
 
-/** Returns the geometry in the open editor, or null if it is unchanged or invalid. */
+/** Returns the newest valid geometry of the open editor, or null if it has no valid change. */
 function getEditedPlacement(editingSession: DrawingSession | null): PlacedGeometry | null {
   if (!editingSession || !hasChanges(editingSession)) return null;
-  const result = completeSketch(editingSession.geometryType, editingSession.rings);
-  return 'error' in result ? null : result;
+  const changedSketches = [...editingSession.history.slice(1), editingSession];
+  for (const { rings } of changedSketches.reverse()) {
+    const result = completeSketch(editingSession.geometryType, rings);
+    if (!('error' in result)) return result;
+  }
+  return null;
 }
 
 /** A 401 or a licence refusal removes an open form. This stores it, so that it reopens when its user is back. */

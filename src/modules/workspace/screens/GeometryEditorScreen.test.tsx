@@ -9,6 +9,10 @@ import { MAX_HANDLE_COUNT } from '../../drawing/rules/vertexHandles';
 
 const PIPE = buildLine([0, 0], [60, 0], [60, 60]);
 
+function buildZone(...offsets) {
+  return { type: 'Polygon', coordinates: [buildLine(...offsets, offsets[0]).coordinates] };
+}
+
 async function renderEditor(layerKey, geometry, gpsAccuracyMeters = null) {
   const layerId = `${PROJECT_ID}.${layerKey}`;
   const object = buildServerObject({ layerId, geometry, gpsAccuracyMeters });
@@ -98,6 +102,16 @@ test('the end of the session stores the form with the edited geometry', async ()
 
   const { placement } = await app.services.recovery.get('form');
   expect(placement.geometry).toEqual(buildLine([0, 0], [90, -20], [60, 60]));
+});
+
+test('the end of the session stores the last valid shape of a polygon that crosses itself', async () => {
+  const app = await renderEditor('zones', buildZone([0, 0], [60, 0], [60, 60], [0, 60]));
+  await tapMap([60, 0], [90, 0], [30, 90]);
+
+  act(() => app.store.setState({ session: { status: 'expired' } }));
+
+  const { placement } = await app.services.recovery.get('form');
+  expect(placement.geometry).toEqual(buildZone([0, 0], [90, 0], [60, 60], [0, 60]));
 });
 
 test('the end of the session stores no form for an unchanged geometry', async () => {

@@ -90,7 +90,7 @@ export default function ObjectForm({ session, results: { editedGeometry, pickedO
       scrollViewRef={scrollViewRef}
       footer={
         <FormFooter
-          // A recovered form has no map under it to draw the next object on.
+          // A recovered form may have no map under it to draw the next object on.
           canAddAnother={!storedObject && !isRecovered}
           activeAction={activeAction}
           saveError={saveError}
