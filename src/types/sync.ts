@@ -10,6 +10,7 @@ export type SyncInterruption =
   | 'photosSkipped'
   | 'network'
   | 'server'
+  | 'unexpectedResponse'
   | 'unauthorized'
   | 'licence'
   | 'accessRemoved'

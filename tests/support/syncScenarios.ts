@@ -32,3 +32,12 @@ export async function createAppWithConflict({ mine, server }) {
   app.store.setState({ isOnline: false });
   return { ...app, objectId };
 }
+
+/** Makes the API acknowledge every object write, and returns the spy of those writes. */
+export function acceptWrites({ services }) {
+  jest.spyOn(services.api, 'sendDeviceReport').mockResolvedValue(undefined);
+  return jest.spyOn(services.api, 'writeObject').mockImplementation(async ({ baseVersion }) => ({
+    serverVersion: (baseVersion ?? 0) + 1,
+    missingAttachmentIds: [],
+  }));
+}

@@ -27,6 +27,7 @@ export default {
     photosSkipped: 'Photos were skipped. The next sync sends them.',
     network: 'The server could not be reached. Your work is saved on this phone.',
     server: 'The server had a problem. Your work is saved on this phone: try again later.',
+    unexpectedResponse: '$t(errors.unexpectedResponse)',
     unauthorized: 'Your session ended during the sync. Sync again to finish.',
     licence: 'Your licence was not active. Sync again to finish.',
     accessRemoved: 'You no longer have access to a project. Its changes stay on this phone.',

@@ -29,6 +29,7 @@ export default {
     photosSkipped: 'Foto rimandate: partiranno con la prossima sincronizzazione.',
     network: 'Server non raggiungibile. Il lavoro è salvato su questo telefono.',
     server: 'Il server ha avuto un problema. Il lavoro è salvato su questo telefono: riprova più tardi.',
+    unexpectedResponse: '$t(errors.unexpectedResponse)',
     unauthorized: 'La sessione è scaduta durante l’invio. Sincronizza di nuovo per completarlo.',
     licence: 'La licenza non era attiva. Sincronizza di nuovo per completare l’invio.',
     accessRemoved: 'Non hai più accesso a un progetto. Le sue modifiche restano su questo telefono.',

@@ -45,12 +45,12 @@ export default function ConflictResolver({ details, onClose }: ConflictResolverP
     },
     onSuccess: (_result, resolution) => {
       showToast('success', t('conflicts.resolved'));
-      if (resolution !== 'server' && isOnline) void startSync({ projectId });
+      if (resolution !== 'server' && isOnline) void startSync({ projectId, isQueued: true });
       onClose();
     },
     onError: (error) => showToast('error', getErrorMessage(error)),
   });
-  const availability = {
+  const disabledProps = {
     disabled: isReadOnly || isPending,
     disabledHint: isReadOnly ? t('common.readOnly') : undefined,
   };
@@ -59,7 +59,7 @@ export default function ConflictResolver({ details, onClose }: ConflictResolverP
     <>
       <View style={styles.sides}>
         <Button
-          {...availability}
+          {...disabledProps}
           variant="tonal"
           icon="smartphone"
           label={t(`conflicts.keepMine.${kind}`)}
@@ -67,7 +67,7 @@ export default function ConflictResolver({ details, onClose }: ConflictResolverP
           style={styles.side}
         />
         <Button
-          {...availability}
+          {...disabledProps}
           variant="tonal"
           icon="cloud"
           label={t(`conflicts.keepServer.${kind}`)}
@@ -80,7 +80,7 @@ export default function ConflictResolver({ details, onClose }: ConflictResolverP
           label={t('conflicts.keepSelected')}
           {...(excessPhotoCount > 0
             ? { disabled: true, disabledHint: t('conflicts.tooManyPhotos', { count: excessPhotoCount }) }
-            : availability)}
+            : disabledProps)}
           onPress={() => resolve('selection')}
         />
       )}

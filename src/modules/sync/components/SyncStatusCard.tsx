@@ -29,7 +29,8 @@ export default function SyncStatusCard({ counts }: SyncStatusCardProps) {
   const isOnline = useAppStore((state) => state.isOnline);
   const progress = useAppStore((state) => state.syncProgress);
   const lastRun = useAccountQuery(['lastSyncRun'], ({ sync }) => sync.getLastRun()).data ?? null;
-  const headline = getHeadline(lastRun, counts);
+  const interruption = getCurrentInterruption(lastRun, counts);
+  const headline = getHeadline(lastRun, interruption, counts);
   const { tone, icon } = APPEARANCES[headline];
   const syncControl = { disabled: !isOnline, disabledHint: t('common.needsConnection'), style: styles.action };
 
@@ -53,9 +54,7 @@ export default function SyncStatusCard({ counts }: SyncStatusCardProps) {
         subtitle={lastRun ? describeRun(lastRun) : t('sync.neverRun')}
       />
       {!isOnline && <Banner tone="neutral" icon="cloud-off" message={t('sync.offline')} />}
-      {isOnline && lastRun?.interruption && (
-        <Banner tone={tone} icon="info" message={t(`sync.interruption.${lastRun.interruption}`)} />
-      )}
+      {isOnline && interruption && <Banner tone={tone} icon="info" message={t(`sync.interruption.${interruption}`)} />}
       <View style={styles.actions}>
         <Button {...syncControl} icon="sync" label={t('sync.syncNow')} onPress={startSync} />
         {counts.failed > 0 && (
@@ -71,10 +70,17 @@ export default function SyncStatusCard({ counts }: SyncStatusCardProps) {
   );
 }
 
-function getHeadline(lastRun: SyncRun | null, counts: PendingCounts): Headline {
+/** An interruption that only left changes on the device no longer applies once the user has discarded them. */
+function getCurrentInterruption(lastRun: SyncRun | null, counts: PendingCounts): SyncRun['interruption'] {
+  const interruption = lastRun?.interruption ?? null;
+  const concernsPendingChanges = interruption === 'accessRemoved' || interruption === 'photosSkipped';
+  return concernsPendingChanges && counts.total === 0 ? null : interruption;
+}
+
+function getHeadline(lastRun: SyncRun | null, interruption: SyncRun['interruption'], counts: PendingCounts): Headline {
   if (lastRun?.status === 'failed') return 'failed';
   // A partial run whose failures the user has since settled no longer needs attention.
-  if (lastRun?.status === 'partial' && (lastRun.interruption || counts.failed + counts.conflicts > 0)) return 'partial';
+  if (lastRun?.status === 'partial' && (interruption || counts.failed + counts.conflicts > 0)) return 'partial';
   return counts.total > 0 ? 'waiting' : 'upToDate';
 }
 

@@ -11,14 +11,18 @@ interface TeamSummaryCardProps {
 export default function TeamSummaryCard({ onPress }: TeamSummaryCardProps) {
   const { t } = useTranslation();
   const members = useTeamStatuses().data?.flatMap(({ status }) => status?.members ?? []) ?? [];
-  const count = countUsers(members.filter((member) => member.conflictObjectIds.length > 0));
+  const conflictMemberCount = countUsers(members.filter((member) => member.conflictObjectIds.length > 0));
 
   return (
     <Card onPress={onPress}>
       <ListRow
         leading={<IconAvatar icon="groups" />}
         title={t('team.title')}
-        subtitle={count > 0 ? t('team.withConflicts', { count, memberCount: countUsers(members) }) : t('team.hint')}
+        subtitle={
+          conflictMemberCount > 0
+            ? t('team.withConflicts', { count: conflictMemberCount, memberCount: countUsers(members) })
+            : t('team.hint')
+        }
         hasChevron
       />
     </Card>

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createAppWithConflict } from '../../../../tests/support/syncScenarios';
+import { createDeferred } from '../../../../tests/support/createDeferred';
+import { acceptWrites, createAppWithConflict } from '../../../../tests/support/syncScenarios';
 
 const SEPARATE_EDITS = { mine: { pressure: 5 }, server: { attributes: { couplings: 3 } } };
 
@@ -11,7 +12,7 @@ async function renderConflict(changes) {
   return app;
 }
 
-async function resolveWith(app, buttonName) {
+async function resolveConflict(app, buttonName) {
   fireEvent.press(screen.getByRole('button', { name: buttonName }));
   await screen.findAllByText('Conflict resolved');
   return app.services.objects.get(app.objectId);
@@ -28,7 +29,7 @@ test('preselects the side that changed each field', async () => {
 test('keeps the selected values', async () => {
   const app = await renderConflict(SEPARATE_EDITS);
 
-  const object = await resolveWith(app, 'Keep selected values');
+  const object = await resolveConflict(app, 'Keep selected values');
 
   expect(object.attributes).toMatchObject({ pressure: 5, couplings: 3 });
 });
@@ -37,7 +38,7 @@ test('applies a changed selection', async () => {
   const app = await renderConflict(SEPARATE_EDITS);
   fireEvent.press(screen.getByRole('radio', { name: 'Mine: 2' }));
 
-  const object = await resolveWith(app, 'Keep selected values');
+  const object = await resolveConflict(app, 'Keep selected values');
 
   expect(object.attributes).toMatchObject({ pressure: 5, couplings: 2 });
 });
@@ -54,7 +55,7 @@ test('says how far the server moved a point', async () => {
 test('offers to restore an object that a colleague deleted', async () => {
   const app = await renderConflict({ mine: { pressure: 5 }, server: { deleted: true } });
 
-  const object = await resolveWith(app, 'Keep mine: restore it');
+  const object = await resolveConflict(app, 'Keep mine: restore it');
 
   expect(object.syncState).toBe('modified');
 });
@@ -62,7 +63,38 @@ test('offers to restore an object that a colleague deleted', async () => {
 test('offers to restore an object that a colleague edited after the local deletion', async () => {
   const app = await renderConflict({ mine: null, server: { attributes: { couplings: 3 } } });
 
-  const object = await resolveWith(app, 'Keep server: restore it');
+  const object = await resolveConflict(app, 'Keep server: restore it');
 
   expect(object).toMatchObject({ syncState: 'synced', attributes: { couplings: 3 } });
+});
+
+test('sends a choice made during a sync as soon as that sync ends', async () => {
+  const app = await renderConflict(SEPARATE_EDITS);
+  acceptWrites(app);
+  const page = createDeferred();
+  const getObjectPage = app.services.api.getObjectPage.mockClear().mockReturnValueOnce(page.promise);
+  act(() => app.store.setState({ isOnline: true }));
+  act(() => void app.store.getState().startSync());
+  await waitFor(() => expect(getObjectPage).toHaveBeenCalled());
+  await resolveConflict(app, 'Keep mine');
+
+  page.resolve({ objects: [], relations: [], nextCursor: '2', hasMore: false });
+
+  await waitFor(async () =>
+    expect(await app.services.objects.get(app.objectId)).toMatchObject({ syncState: 'synced' }),
+  );
+});
+
+test('a double tap closes only the conflict', async () => {
+  const app = await createAppWithConflict(SEPARATE_EDITS);
+  await app.renderRoute('Conflict', { objectId: app.objectId }, [{ name: 'Tabs' }, { name: 'SyncCenter' }]);
+  const button = await screen.findByRole('button', { name: 'Keep server' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await screen.findByText('No changes waiting');
+  expect(app.navigation.getCurrentRoute().name).toBe('SyncCenter');
 });

@@ -14,9 +14,11 @@ export default function ConflictScreen({ navigation, route }: RootScreenProps<'C
     refetch,
   } = useAccountQuery(['conflict', objectId], ({ conflicts }) => conflicts.getDetails(objectId));
 
+  // A double tap resolves twice, and the second close would remove the screen below.
+  const handleClose = () => navigation.isFocused() && navigation.goBack();
+
   // A sync can bring a newer server version; the key then drops the choices made about the older one.
-  if (details)
-    return <ConflictResolver key={details.server.serverVersion} details={details} onClose={navigation.goBack} />;
+  if (details) return <ConflictResolver key={details.server.serverVersion} details={details} onClose={handleClose} />;
 
   return (
     <Screen title={t('conflicts.title')} onBack={navigation.goBack}>

@@ -32,4 +32,5 @@ test('refuses to discard a change while the licence is read-only', async () => {
   await openDiscardDialog({ isReadOnly: true });
 
   expect(await screen.findByText('Read-only: your licence has expired.')).toBeOnTheScreen();
+  expect(screen.queryByText('Discard this change?')).not.toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildObjectInput } from '../../../../tests/support/apiBuilders';
 import { createTestApp } from '../../../../tests/support/renderScreen';
 import { syncWithRejection } from '../../../../tests/support/syncScenarios';
+import { ApiError } from '../../../services/api';
 
 async function renderWithFailure(body) {
   const app = await createTestApp();
@@ -65,4 +66,29 @@ test.each([
 
   await screen.findByText('Everything is synced');
   expect(screen.queryAllByText('Team')).toHaveLength(expectedCount);
+});
+
+test('suggests the Wi-Fi sign-in after a page in place of the schema', async () => {
+  const app = await createTestApp();
+  app.services.api.getSchema.mockRejectedValue(new ApiError('unexpected', 'not JSON', 200));
+  await app.services.sync.run();
+
+  await app.renderRoute('SyncCenter');
+
+  expect(await screen.findByText(/If you are on public Wi-Fi/)).toBeOnTheScreen();
+});
+
+test('is up to date once the changes of a revoked project are discarded', async () => {
+  const app = await createTestApp();
+  const input = buildObjectInput();
+  await app.services.objects.save(input);
+  const body = { code: 'notFound', reason: 'project not found', params: {} };
+  app.services.api.getSchema.mockRejectedValue(new ApiError('unexpected', body.reason, 404, body));
+  await app.services.sync.run();
+  await app.services.pendingChanges.discard({ id: input.localId, kind: 'create' });
+
+  await app.renderRoute('SyncCenter');
+
+  await screen.findByText(/Last sync/);
+  expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
 });

@@ -81,7 +81,7 @@ export class ActiveRun {
   async handleProjectError(error: unknown): Promise<void> {
     if (!(error instanceof ApiError)) return this.handleDeviceError(error);
     if (this.abortIfFatal(error)) return;
-    this.interruption ??= error.kind === 'network' ? 'network' : 'server';
+    this.interruption ??= error.code === 'network' || error.code === 'unexpectedResponse' ? error.code : 'server';
     if (error.kind === 'network') await this.probeServer();
   }
 

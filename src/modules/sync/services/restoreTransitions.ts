@@ -18,15 +18,15 @@ export function reconcileRestoredCopy(
 ): ObjectRecord {
   const { serverVersion, pendingOperation } = record;
   const updatedRecord = { ...record, serverCopy: copy };
-  const isNothingLost = !copy.deleted && areContentsEqual(record.baseContent ?? record.content, copy);
+  const isBaseContentEqual = !copy.deleted && areContentsEqual(record.baseContent ?? record.content, copy);
 
   if (serverVersion === null || copy.serverVersion > serverVersion) {
     // A pending change has a stale base version, so it conflicts without a replay.
-    const needsReplay = acknowledgedRequest && pendingOperation === null && !isNothingLost;
+    const needsReplay = acknowledgedRequest && pendingOperation === null && !isBaseContentEqual;
     return needsReplay ? queueReplay(updatedRecord, acknowledgedRequest.operationId) : updatedRecord;
   }
-  if (isNothingLost && copy.serverVersion === serverVersion) return updatedRecord;
-  if (isNothingLost) return { ...updatedRecord, serverVersion: copy.serverVersion, request: null };
+  if (isBaseContentEqual && copy.serverVersion === serverVersion) return updatedRecord;
+  if (isBaseContentEqual) return { ...updatedRecord, serverVersion: copy.serverVersion, request: null };
 
   return {
     ...updatedRecord,

@@ -1,0 +1,6 @@
+/** Returns a promise with the function that resolves it. */
+export function createDeferred() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
