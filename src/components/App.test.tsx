@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 afterEach(() => platform.dispose());
 
-function respondWith(status, data) {
+function mockResponse(status, data) {
   platform.httpAdapter.mockImplementation(async (config) =>
     config.url === '/projects' && status === 200
       ? { status, data: [], headers: {}, config }
@@ -36,7 +36,7 @@ async function signIn() {
 }
 
 async function signInAndRelaunch(userOverrides, prepareLaunch) {
-  respondWith(200, buildApiSession(userOverrides));
+  mockResponse(200, buildApiSession(userOverrides));
   await signIn();
   await screen.findByText('No projects assigned yet.');
   screen.unmount();
@@ -45,7 +45,7 @@ async function signInAndRelaunch(userOverrides, prepareLaunch) {
   render(<App platform={{ ...platform }} />);
 }
 
-function goOffline() {
+function disconnectNetwork() {
   platform.networkStatus.setOnline(false);
   platform.httpAdapter.mockRejectedValue(new Error('Network Error'));
 }
@@ -59,7 +59,7 @@ test('says that a sign-in was cancelled', async () => {
 });
 
 test('reports a server error at sign-in', async () => {
-  respondWith(500, { code: 'internal', reason: 'unexpected server error', params: {} });
+  mockResponse(500, { code: 'internal', reason: 'unexpected server error', params: {} });
 
   await signIn();
 
@@ -67,7 +67,7 @@ test('reports a server error at sign-in', async () => {
 });
 
 test('names the account whose licence is refused at sign-in', async () => {
-  respondWith(403, LICENCE_REFUSAL);
+  mockResponse(403, LICENCE_REFUSAL);
 
   await signIn();
 
@@ -75,15 +75,15 @@ test('names the account whose licence is refused at sign-in', async () => {
 });
 
 test('checks the licence at an online launch', async () => {
-  await signInAndRelaunch({}, () => respondWith(403, LICENCE_REFUSAL));
+  await signInAndRelaunch({}, () => mockResponse(403, LICENCE_REFUSAL));
 
   expect(await screen.findByText('No active licence, contact your administrator')).toBeOnTheScreen();
 });
 
 test('leaves the refusal screen once the licence is renewed', async () => {
-  await signInAndRelaunch({}, () => respondWith(403, LICENCE_REFUSAL));
+  await signInAndRelaunch({}, () => mockResponse(403, LICENCE_REFUSAL));
   const checkButton = await screen.findByRole('button', { name: 'Check again' });
-  respondWith(200, buildApiSession());
+  mockResponse(200, buildApiSession());
 
   fireEvent.press(checkButton);
 
@@ -91,30 +91,30 @@ test('leaves the refusal screen once the licence is renewed', async () => {
 });
 
 test('signs out after a 401', async () => {
-  await signInAndRelaunch({}, () => respondWith(401, { code: 'unauthenticated', reason: 'expired', params: {} }));
+  await signInAndRelaunch({}, () => mockResponse(401, { code: 'unauthenticated', reason: 'expired', params: {} }));
 
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
 });
 
 test('opens with the cached account at an offline launch', async () => {
-  await signInAndRelaunch({}, goOffline);
+  await signInAndRelaunch({}, disconnectNetwork);
 
   expect(await screen.findByText('Test Utility')).toBeOnTheScreen();
   expect(screen.queryByText(/Read-only/)).not.toBeOnTheScreen();
 });
 
 test('is read-only offline after the last known expiry', async () => {
-  await signInAndRelaunch({ licenceValidUntil: '2020-01-01T00:00:00Z' }, goOffline);
+  await signInAndRelaunch({ licenceValidUntil: '2020-01-01T00:00:00Z' }, disconnectNetwork);
 
   expect(await screen.findByText(/Read-only/)).toBeOnTheScreen();
 });
 
 test('takes up a renewed licence on returning to the foreground', async () => {
   jest.mocked(AppState.addEventListener).mockClear();
-  respondWith(200, buildApiSession({ licenceValidUntil: '2020-01-01T00:00:00Z' }));
+  mockResponse(200, buildApiSession({ licenceValidUntil: '2020-01-01T00:00:00Z' }));
   await signIn();
   await screen.findByText('No projects assigned yet.');
-  respondWith(200, buildApiSession());
+  mockResponse(200, buildApiSession());
 
   await act(async () =>
     jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
@@ -125,7 +125,7 @@ test('takes up a renewed licence on returning to the foreground', async () => {
 
 test('opens the database once when the app mounts again in the same process', async () => {
   const openDatabase = jest.spyOn(platform, 'openDatabase');
-  respondWith(200, buildApiSession());
+  mockResponse(200, buildApiSession());
   await signIn();
   await screen.findByText('No projects assigned yet.');
   screen.unmount();

@@ -15,16 +15,22 @@ export interface DrawingSlice {
   updateDrawing(updater: SessionUpdater): void;
   /** Pauses and stores the drawing, so that it reopens after the user has signed in again. */
   interruptDrawing(): void;
+  /** Keeps a recovery record of any drawing while the app is in the background, where the system can end it. */
+  updateDrawingRecord(isInBackground: boolean): void;
   clearDrawing(): void;
   setEditingSession(session: DrawingSession | null): void;
 }
 
 export const createDrawingSlice: SliceCreator<DrawingSlice> = () => (set, get) => {
-  const setSession = (drawingSession: DrawingSession | null): void => {
+  const storeRecord = (session: DrawingSession | null): void => {
     const { account, drawingSession: previousSession } = get();
-    set({ drawingSession });
     // A failed write leaves the track in memory, and the next vertex writes all of it again.
-    if (account) replaceDrawingRecord(account.services.recovery, previousSession, drawingSession).catch(console.warn);
+    if (account) replaceDrawingRecord(account.services.recovery, previousSession, session).catch(console.warn);
+  };
+
+  const setSession = (drawingSession: DrawingSession | null): void => {
+    storeRecord(drawingSession);
+    set({ drawingSession });
   };
 
   return {
@@ -38,6 +44,10 @@ export const createDrawingSlice: SliceCreator<DrawingSlice> = () => (set, get) =
       if (drawingSession) setSession(updater(drawingSession));
     },
     interruptDrawing: () => get().updateDrawing((session) => ({ ...pauseRecording(session), isInterrupted: true })),
+    updateDrawingRecord: (isInBackground) => {
+      const { drawingSession } = get();
+      storeRecord(drawingSession && isInBackground ? { ...drawingSession, isInterrupted: true } : drawingSession);
+    },
     clearDrawing: () => setSession(null),
     setEditingSession: (editingSession) => set({ editingSession }),
   };

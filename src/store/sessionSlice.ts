@@ -23,13 +23,13 @@ export const createSessionSlice: SliceCreator<SessionSlice> =
   ({ platform }) =>
   (set, get, store) => {
     const sessionService = new SessionService(platform, {
-      onUnauthorized: (services) => void (isCurrent(services) && endSession('expired')),
+      onUnauthorized: (services) => void (isCurrentAccount(services) && endSession('expired')),
       onLicenceRefused: (services) => void refuseLicence(services),
     });
     /** Resolves once the previous account's token is removed and its database is closed. */
     let signOutCompletion = Promise.resolve();
 
-    function isCurrent(services: AccountServices): boolean {
+    function isCurrentAccount(services: AccountServices): boolean {
       return get().account?.services === services;
     }
 
@@ -41,7 +41,7 @@ export const createSessionSlice: SliceCreator<SessionSlice> =
       const { account } = get();
       if (account?.services !== services) return;
       const refusal = await sessionService.storeRefusal(account);
-      if (!isCurrent(services)) return;
+      if (!isCurrentAccount(services)) return;
       get().interruptDrawing();
       set({ session: { status: 'licenceRefused', refusal } });
     }
@@ -87,9 +87,9 @@ export const createSessionSlice: SliceCreator<SessionSlice> =
         const services = get().account?.services;
         if (!services) return;
         const session = await services.api.refreshSession();
-        if (!isCurrent(services)) return;
+        if (!isCurrentAccount(services)) return;
         const account = await sessionService.storeSession(services, session);
-        if (isCurrent(services)) activateAccount(account);
+        if (isCurrentAccount(services)) activateAccount(account);
       },
 
       updateReadOnly: () => {

@@ -52,3 +52,9 @@ export async function prepareCameraPhoto({ platform }, bytes = JPEG_BYTES) {
   const uri = await platform.createTemporaryFile(bytes);
   platform.photoSource.takePhoto.mockResolvedValueOnce({ status: 'picked', uris: [uri] });
 }
+
+export async function takePhoto(app) {
+  await prepareCameraPhoto(app);
+  await pressButton('Camera');
+  await screen.findByTestId('photo-thumbnail');
+}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { buildMapPressEvent } from './fakeMap';
 import { buildPosition } from './geometryBuilders';
@@ -15,6 +16,14 @@ export async function pressRadio(name) {
 
 export async function typeText(label, text) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function emitAppState(status) {
+  const { calls, results } = AppState.addEventListener.mock;
+  const listeners = calls
+    .filter((_, index) => !results[index].value.remove.mock.calls.length)
+    .map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener(status)));
 }
 
 /** Taps the map at each `[eastMeters, northMeters]` offset. */

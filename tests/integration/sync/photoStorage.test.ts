@@ -13,9 +13,10 @@ test.each([
 
 test("removing a form's unsaved photos keeps the saved ones", async () => {
   const { device, firstId } = await prepareProject();
-  const [savedId, unsavedId] = [await device.addPhoto(firstId), await device.importPhoto(firstId)];
+  const savedId = await device.addPhoto(firstId);
+  await device.importPhoto(firstId);
 
-  await device.services.attachments.removeUnsaved([savedId, unsavedId]);
+  await device.services.attachments.removeUnsaved(firstId);
 
   expect(await device.listPhotoFiles()).toEqual([`${savedId}.jpg`]);
 });

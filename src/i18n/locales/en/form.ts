@@ -35,6 +35,8 @@ export default {
     invalidChoice: 'This option is no longer offered. Choose another.',
     invalidValue: 'This value is not valid. Enter it again.',
   },
+  inConflict: 'This object also changed on the server. It syncs once you resolve the conflict.',
+  keptForRenewal: 'Your form is kept. It reopens once your licence is renewed.',
   recovered: {
     title: 'Your work is back',
     message: 'You were interrupted before saving. Check the details, then save.',

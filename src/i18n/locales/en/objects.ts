@@ -14,7 +14,11 @@ export default {
   geometry: 'Shape',
   editedByYou: 'Edited by you {{time}}',
   editedBy: 'Edited by {{name}} {{time}}',
-  conflict: { message: 'This object also changed on the server. Choose what to keep.', resolve: 'Resolve conflict' },
+  conflict: {
+    message: 'This object also changed on the server. Choose what to keep.',
+    resolve: 'Resolve conflict',
+    resolveFirst: 'Resolve the conflict first.',
+  },
   syncFailure: { title: 'Not synced', details: 'Details' },
   missing: { title: 'This object is gone', message: 'It was deleted, on this phone or by a colleague.' },
   deleteDialog: {

@@ -35,6 +35,8 @@ export default {
     invalidChoice: 'Questa voce non è più prevista. Scegline un’altra.',
     invalidValue: 'Valore non valido. Inseriscilo di nuovo.',
   },
+  inConflict: 'L’oggetto è cambiato anche sul server. Per sincronizzarlo, risolvi il conflitto.',
+  keptForRenewal: 'La scheda è conservata. Si riapre al rinnovo della licenza.',
   recovered: {
     title: 'Scheda recuperata',
     message: 'La compilazione si era interrotta prima del salvataggio. Controlla i dati e salva.',

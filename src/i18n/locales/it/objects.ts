@@ -17,6 +17,7 @@ export default {
   conflict: {
     message: 'L’oggetto è stato modificato anche sul server. Scegli cosa tenere.',
     resolve: 'Risolvi conflitto',
+    resolveFirst: 'Prima risolvi il conflitto.',
   },
   syncFailure: { title: 'Non sincronizzato', details: 'Dettagli' },
   missing: { title: 'L’oggetto non c’è più', message: 'È stato eliminato, su questo telefono o da un collega.' },

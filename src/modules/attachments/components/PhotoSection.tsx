@@ -25,7 +25,7 @@ interface PhotoSectionProps {
 export default function PhotoSection({ objectId, attachmentIds, title, picker, onRemove }: PhotoSectionProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { activeOrigin, problem, addPhotos } = picker;
+  const { activeOrigin, errorCode, addPhotos } = picker;
   const isFull = attachmentIds.length >= MAX_PHOTOS_PER_OBJECT;
   const limitMessage = t('photos.limitReached', { max: MAX_PHOTOS_PER_OBJECT });
   const color = isFull ? colors.disabled : colors.accent;
@@ -55,13 +55,13 @@ export default function PhotoSection({ objectId, attachmentIds, title, picker, o
           {limitMessage}
         </AppText>
       )}
-      {problem && (
+      {errorCode && (
         <Banner
           tone="warning"
           icon="no-photography"
-          message={t(`photos.problem.${problem}`, { size: format.formatBytes(MAX_PHOTO_BYTES) })}
+          message={t(`photos.problem.${errorCode}`, { size: format.formatBytes(MAX_PHOTO_BYTES) })}
         >
-          {(problem === 'cameraDenied' || problem === 'galleryDenied') && (
+          {(errorCode === 'cameraDenied' || errorCode === 'galleryDenied') && (
             <Button
               variant="text"
               isCompact

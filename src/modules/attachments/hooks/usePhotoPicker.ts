@@ -3,10 +3,10 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { MAX_PHOTOS_PER_OBJECT } from '../../../config/limits';
 import type { PickedPhotoUri } from '../../../platform/types';
 import { AppError } from '../../../services/AppError';
-import { useAccount, useAppStoreApi, usePlatform } from '../../../store/hooks';
+import { useAccount, usePlatform } from '../../../store/hooks';
 
 export type PhotoOrigin = 'camera' | 'gallery';
-export type PhotoProblem = 'cameraDenied' | 'galleryDenied' | 'tooLarge' | 'unreadable' | 'addFailed';
+export type PhotoErrorCode = 'cameraDenied' | 'galleryDenied' | 'tooLarge' | 'unreadable' | 'addFailed';
 
 interface PhotoPickerOptions {
   projectId: string;
@@ -14,27 +14,27 @@ interface PhotoPickerOptions {
   attachmentIds: string[];
   /** Whether the form was reopened from its recovery record. */
   isRecovered: boolean;
-  /** Returns the JSON value that reopens the form if the system ends the app while a picker is open. */
-  getRecoveryRecord: () => unknown;
+  /** Awaited before a picker opens, since the system can end the app behind it. */
+  onOpen: () => Promise<void>;
+  /** Called once the photos of a picker are added. */
+  onClose: () => Promise<void>;
   onAdd: (attachmentId: string) => void;
 }
 
 export interface PhotoPicker {
   /** The picker that is open, or whose photos are being stored. */
   activeOrigin: PhotoOrigin | null;
-  problem: PhotoProblem | null;
+  errorCode: PhotoErrorCode | null;
   addPhotos: (origin: PhotoOrigin) => Promise<void>;
 }
 
-/** Adds photos to a form. When the form closes, deletes the files that no saved object lists. */
+/** Adds photos to a form. */
 export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
-  const { projectId, objectId, attachmentIds, isRecovered, getRecoveryRecord, onAdd } = options;
+  const { projectId, objectId, attachmentIds, isRecovered, onOpen, onClose, onAdd } = options;
   const { services } = useAccount();
-  const store = useAppStoreApi();
   const { photoSource } = usePlatform();
   const [activeOrigin, setActiveOrigin] = useState<PhotoOrigin | null>(isRecovered ? 'camera' : null);
-  const [problem, setProblem] = useState<PhotoProblem | null>(null);
-  const listedIds = useRef(new Set(attachmentIds));
+  const [errorCode, setErrorCode] = useState<PhotoErrorCode | null>(null);
   const isPickerOpen = useRef(false);
   const remainingCount = MAX_PHOTOS_PER_OBJECT - attachmentIds.length;
 
@@ -42,15 +42,13 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
     // Some Android galleries ignore the selection limit.
     for (const uri of uris.slice(0, remainingCount)) {
       if (uri === null) {
-        setProblem('unreadable');
+        setErrorCode('unreadable');
         continue;
       }
       try {
-        const attachmentId = await services.attachments.importPhoto(uri, { projectId, objectId });
-        listedIds.current.add(attachmentId);
-        onAdd(attachmentId);
+        onAdd(await services.attachments.importPhoto(uri, { projectId, objectId }));
       } catch (error) {
-        setProblem(error instanceof AppError && error.code === 'photoTooLarge' ? 'tooLarge' : 'addFailed');
+        setErrorCode(error instanceof AppError && error.code === 'photoTooLarge' ? 'tooLarge' : 'addFailed');
       }
     }
   };
@@ -59,43 +57,33 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
     if (isPickerOpen.current) return;
     isPickerOpen.current = true;
     setActiveOrigin(origin);
-    setProblem(null);
+    setErrorCode(null);
     try {
-      await services.recovery.set('form', getRecoveryRecord());
+      await onOpen();
       const result = await (origin === 'camera' ? photoSource.takePhoto() : photoSource.pickPhotos(remainingCount));
-      if (result.status === 'denied') setProblem(`${origin}Denied`);
+      if (result.status === 'denied') setErrorCode(`${origin}Denied`);
       else await importPhotos(result.uris);
     } catch {
-      setProblem('addFailed');
+      setErrorCode('addFailed');
     }
     isPickerOpen.current = false;
     setActiveOrigin(null);
-    if (store.getState().session.status === 'signedIn') await services.recovery.delete('form');
+    await onClose().catch(console.warn);
   };
 
-  const handlePendingPhotos = useEffectEvent(importPhotos);
+  const handlePendingPhotos = useEffectEvent(async (uris: PickedPhotoUri[]) => {
+    await importPhotos(uris);
+    await onClose();
+  });
 
   useEffect(() => {
     if (!isRecovered) return;
     photoSource
       .getPendingPhotoUris()
       .then((uris) => handlePendingPhotos(uris))
-      .catch(() => setProblem('addFailed'))
+      .catch(() => setErrorCode('addFailed'))
       .finally(() => setActiveOrigin(null));
   }, [isRecovered, photoSource]);
 
-  useEffect(() => {
-    const ids = listedIds.current;
-    return () => {
-      // The record and its photos have to outlive an unmount that the user did not choose:
-      // Android destroying the activity behind a picker, or the end of the session.
-      if (isPickerOpen.current || store.getState().session.status !== 'signedIn') return;
-      services.recovery
-        .delete('form')
-        .then(() => services.attachments.removeUnsaved([...ids]))
-        .catch(console.warn);
-    };
-  }, [services, store]);
-
-  return { activeOrigin, problem, addPhotos };
+  return { activeOrigin, errorCode, addPhotos };
 }

@@ -1,7 +1,7 @@
 import { MAX_PHOTO_BYTES } from '../../../config/limits';
 import type { SqlValue } from '../../../platform/types';
 import { AppError } from '../../../services/AppError';
-import { IN_JSON_ARRAY, RECOVERY_IDS_QUERY } from '../../../services/database';
+import { RECOVERY_IDS_QUERY } from '../../../services/database';
 import type { ServiceContext } from '../../../services/ServiceContext';
 import type { Attachment } from '../../../types/domain';
 import { detectImageMimeType } from '../utils/imageFormat';
@@ -18,7 +18,7 @@ export interface PhotoStorageUsage {
   freeableBytes: number;
 }
 
-/** A file may go once the server has acknowledged both the photo and its object. */
+/** A file can be deleted once the server has acknowledged both the photo and its object. */
 const IS_FREEABLE = `upload_state = 'uploaded' AND NOT EXISTS (
   SELECT 1 FROM objects WHERE objects.local_id = attachments.object_id AND pending_operation IS NOT NULL)`;
 
@@ -57,11 +57,9 @@ export class AttachmentService {
     }
   }
 
-  /** Deletes those of `attachmentIds` that no saved object lists. */
-  removeUnsaved(attachmentIds: string[]): Promise<void> {
-    return this.deleteMatching(`local_id ${IN_JSON_ARRAY} AND upload_state = 'unsaved'`, [
-      JSON.stringify(attachmentIds),
-    ]);
+  /** Deletes the photos that were imported for `objectId` and never saved with it. */
+  removeUnsaved(objectId: string): Promise<void> {
+    return this.deleteMatching("object_id = ? AND upload_state = 'unsaved'", [objectId]);
   }
 
   /** Returns the URI of a photo, or null if its file is not on the device. */

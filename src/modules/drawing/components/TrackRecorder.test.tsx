@@ -5,7 +5,7 @@ import { PROJECT_ID } from '../../../../tests/support/apiBuilders';
 import { buildSession, buildVertex } from '../../../../tests/support/drawingBuilders';
 import { emitFix, getDrawnVertices, renderDrawing } from '../../../../tests/support/drawingScreen';
 import { createTestApp } from '../../../../tests/support/renderScreen';
-import { pressButton, tapMap } from '../../../../tests/support/userActions';
+import { emitAppState, pressButton, tapMap } from '../../../../tests/support/userActions';
 import { readRecoveredDrawing, replaceDrawingRecord } from '../services/drawingRecovery';
 
 jest.mock('expo-keep-awake');
@@ -98,6 +98,37 @@ test('a drawing made by hand has no recovery record', async () => {
   await tapMap([0, 0], [10, 0]);
 
   expect(await readRecoveredDrawing(app.services.recovery)).toBeNull();
+});
+
+test('a drawing made by hand has a recovery record while the app is in the background', async () => {
+  const app = await renderDrawing('pipes');
+  await tapMap([0, 0], [30, 0]);
+
+  await emitAppState('background');
+
+  expect((await readRecoveredDrawing(app.services.recovery)).rings).toEqual([getDrawnVertices(app)]);
+});
+
+test('a return to the foreground deletes the record of a drawing made by hand', async () => {
+  const app = await renderDrawing('pipes');
+  await tapMap([0, 0], [30, 0]);
+  await emitAppState('background');
+
+  await emitAppState('active');
+
+  expect(await readRecoveredDrawing(app.services.recovery)).toBeNull();
+});
+
+test('a recovery record waits for the renewal of an expired licence', async () => {
+  const app = await createAppWithTrackRecord();
+  app.store.setState({ isReadOnly: true });
+  await app.renderRoute('Tabs');
+  await act(() => readRecoveredDrawing(app.services.recovery));
+  expect(app.store.getState().drawingSession).toBeNull();
+
+  act(() => app.store.setState({ isReadOnly: false }));
+
+  expect(await screen.findByRole('button', { name: 'Resume track' })).toBeOnTheScreen();
 });
 
 test('a launch with a recovery record reopens the track, paused', async () => {

@@ -1,7 +1,8 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { AppState } from 'react-native';
 
-import { useAccount, useAppStoreApi } from '../../../store/hooks';
+import { useAccount, useAppStoreApi, useIsReadOnly } from '../../../store/hooks';
 import { readRecoveredDrawing } from '../services/drawingRecovery';
 import type { DrawingSession } from '../types/drawingSession';
 
@@ -10,6 +11,8 @@ export function useDrawingRecovery(): void {
   const navigation = useNavigation();
   const { services } = useAccount();
   const store = useAppStoreApi();
+  const isReadOnly = useIsReadOnly();
+  const hasRecoveredRef = useRef(false);
 
   const reopenDrawing = useEffectEvent((session: DrawingSession | null) => {
     if (!session?.layer) return;
@@ -30,7 +33,19 @@ export function useDrawingRecovery(): void {
   useEffect(() => {
     // The store outlives the navigator, which starts again after a crash or when Android recreates the activity.
     const { drawingSession, clearDrawing } = store.getState();
+    // The record waits for a licence that allows saving it.
+    if (hasRecoveredRef.current || (isReadOnly && !drawingSession)) return;
+    hasRecoveredRef.current = true;
     if (drawingSession?.purpose === 'measure') clearDrawing();
-    void readRecoveredDrawing(services.recovery).then((recovered) => reopenDrawing(drawingSession ?? recovered));
-  }, [services, store]);
+    void readRecoveredDrawing(services.recovery).then((recovered) =>
+      reopenDrawing(drawingSession?.layer ? drawingSession : recovered),
+    );
+  }, [isReadOnly, services, store]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) =>
+      store.getState().updateDrawingRecord(status === 'background'),
+    );
+    return () => subscription.remove();
+  }, [store]);
 }

@@ -2,7 +2,7 @@ import type { Position } from 'geojson';
 
 import { MAX_VERTEX_COUNT } from '../../../config/limits';
 import type { GeometryType, Geometry } from '../../../types/domain';
-import type { Vertex } from '../types/drawingSession';
+import type { DrawingSession, Vertex } from '../types/drawingSession';
 import { getGeometryError, type GeometryError } from './geometryValidation';
 import {
   closeRing,
@@ -99,4 +99,14 @@ export function isSelfIntersecting(geometryType: GeometryType, rings: Vertex[][]
   if (geometryType !== 'polygon' || rings.flat().length > MAX_LIVE_VALIDATION_VERTEX_COUNT) return false;
   const result = completeSketch(geometryType, rings);
   return 'error' in result && result.error === 'selfIntersection';
+}
+
+/** Returns the newest valid geometry among the changes of an editing session, or null if there is none. */
+export function findLastValidEdit(session: DrawingSession): Exclude<SketchResult, { error: SketchError }> | null {
+  const [, ...changedSketches] = [...session.history, session];
+  for (const { rings } of changedSketches.reverse()) {
+    const result = completeSketch(session.geometryType, rings);
+    if (!('error' in result)) return result;
+  }
+  return null;
 }

@@ -17,7 +17,7 @@ function buildDrawingRecord(session: DrawingSession | null): DrawingRecord | nul
   return vertices.length > 0 ? { layer: session.layer, vertices, hasTrack: session.hasTrack } : null;
 }
 
-/** Keeps a recovery record while the session holds a walked track or is interrupted. Other drawings are not stored. */
+/** Keeps a recovery record while the session holds a walked track or is interrupted. Otherwise deletes it. */
 export async function replaceDrawingRecord(
   recovery: RecoveryStore,
   previousSession: DrawingSession | null,
@@ -25,7 +25,7 @@ export async function replaceDrawingRecord(
 ): Promise<void> {
   const record = buildDrawingRecord(session);
   if (record) await recovery.set('drawing', record);
-  else if (buildDrawingRecord(previousSession)) await recovery.delete('drawing');
+  else if (previousSession?.layer) await recovery.delete('drawing');
 }
 
 /** Returns the session of the recovery record, with recording paused, or null if there is no record. */

@@ -151,7 +151,7 @@ describe("a colleague's photo", () => {
     expect(await screen.findByText('Not downloaded')).toBeVisible();
   });
 
-  test('downloads once online and stays on the device', async () => {
+  test('is stored on the device once it is online', async () => {
     const app = await renderOfflineSheet();
 
     act(() => app.store.setState({ isOnline: true }));

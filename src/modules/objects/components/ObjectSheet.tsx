@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { useAccountQuery } from '../../../store/hooks';
 import { ErrorState, SheetFrame } from '../../common/components';
 import { useLayer } from '../hooks/useLayer';
+import { useObject } from '../hooks/useObject';
 import ObjectDetails from './ObjectDetails';
 
 /** The share of the screen that the sheet covers when it opens. */
@@ -19,11 +19,7 @@ interface ObjectSheetProps {
 }
 
 export default function ObjectSheet({ objectId, onClose, onSelectObject, onStartNavigation }: ObjectSheetProps) {
-  const {
-    data: object,
-    error,
-    refetch,
-  } = useAccountQuery(['object', objectId], (services) => services.objects.get(objectId));
+  const { data: object, error, refetch } = useObject(objectId);
   const layer = useLayer(object?.layerId);
 
   useEffect(() => {

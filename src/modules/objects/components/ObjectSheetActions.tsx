@@ -7,6 +7,7 @@ import { spacing } from '../../../config/theme';
 import { useIsReadOnly } from '../../../store/hooks';
 import type { FeatureObject, Layer } from '../../../types/domain';
 import { Button } from '../../common/components';
+import { useDeletionHint } from '../hooks/useDeletionHint';
 import DeleteObjectDialog from './DeleteObjectDialog';
 
 interface ObjectSheetActionsProps {
@@ -20,12 +21,13 @@ export default function ObjectSheetActions({ object, layer, onStartNavigation }:
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const editingProps = { disabled: isReadOnly, disabledHint: t('common.readOnly') };
+  const deletionHint = useDeletionHint(object);
 
   return (
     <View style={styles.row}>
       <Button
-        {...editingProps}
+        disabled={isReadOnly}
+        disabledHint={t('common.readOnly')}
         isCompact
         icon="edit"
         label={t('objects.edit')}
@@ -43,7 +45,8 @@ export default function ObjectSheetActions({ object, layer, onStartNavigation }:
       {/* A synced object is deleted from its form. */}
       {object.syncState !== 'synced' && (
         <Button
-          {...editingProps}
+          disabled={deletionHint !== undefined}
+          disabledHint={deletionHint}
           variant="danger"
           isCompact
           icon="delete"

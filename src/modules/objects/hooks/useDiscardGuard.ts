@@ -10,7 +10,7 @@ interface DiscardGuard {
   closeScreen: () => void;
 }
 
-/** While `hasChanges`, holds back every way out of the screen (button, Android back, iOS swipe) until confirmed. */
+/** While `hasChanges`, blocks the removal of the screen (button, Android back, iOS swipe) until confirmed. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -34,7 +34,8 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     cancelDiscard: () => setBlockedAction(null),
     closeScreen: () => {
       isClosing.current = true;
-      navigation.goBack();
+      // The user can have left an unchanged form while it was being saved.
+      if (navigation.isFocused()) navigation.goBack();
     },
   };
 }

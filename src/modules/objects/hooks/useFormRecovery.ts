@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useAccount } from '../../../store/hooks';
+import { useAccount, useIsReadOnly } from '../../../store/hooks';
 import type { ObjectFormSnapshot } from '../types/objectForm';
 
-/** Reopens a form that was interrupted: the system ended the app behind a photo picker, or the session ended. */
+/** Reopens the form in the recovery record, as soon as the licence allows saving it. */
 export function useFormRecovery(): void {
   const navigation = useNavigation();
   const { services } = useAccount();
+  const isReadOnly = useIsReadOnly();
 
   useEffect(() => {
+    if (isReadOnly) return;
     void services.recovery.get<ObjectFormSnapshot>('form').then((snapshot) => {
-      if (snapshot) navigation.navigate('ObjectForm', { mode: 'recover', objectId: snapshot.objectId, snapshot });
+      const isFormOpen = navigation.getState()?.routes.some((route) => route.name === 'ObjectForm');
+      if (snapshot && !isFormOpen)
+        navigation.navigate('ObjectForm', { mode: 'recover', objectId: snapshot.objectId, snapshot });
     });
-  }, [navigation, services]);
+  }, [isReadOnly, navigation, services]);
 }

@@ -15,7 +15,7 @@ export function useObjectFormSession(source: ObjectFormSource): UseQueryResult<O
   const [objectId] = useState(() => (source.mode === 'create' ? crypto.createUuid() : source.objectId));
 
   useEffect(() => {
-    // A sign-out closes the database first, which ends every hold.
+    // A sign-out closes the database first, which ends every lock.
     return () => void services.objects.closeForEditing(objectId).catch(() => undefined);
   }, [objectId, services]);
 

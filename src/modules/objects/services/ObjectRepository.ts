@@ -17,13 +17,13 @@ export class ObjectRepository {
 
   constructor(private readonly fileStorage: FileStorage) {}
 
-  /** Keeps server copies from replacing the object's content until a matching `release`. */
-  hold(objectId: string): void {
+  /** Keeps server copies from replacing the object's content until a matching `unlockObject`. */
+  lockObject(objectId: string): void {
     this.openFormObjectIds.push(objectId);
   }
 
-  /** Undoes one `hold`. */
-  release(objectId: string): void {
+  /** Undoes one `lockObject`. */
+  unlockObject(objectId: string): void {
     const index = this.openFormObjectIds.indexOf(objectId);
     if (index >= 0) this.openFormObjectIds.splice(index, 1);
   }
@@ -47,13 +47,13 @@ export class ObjectRepository {
   ): Promise<void> {
     const storedRecords = await readObjectRecords(transaction, objectIds);
     const recordsById = new Map(storedRecords.map((record) => [record.localId, record]));
-    const heldIds = await this.getHeldIds(transaction);
+    const lockedIds = await this.getLockedIds(transaction);
     const writtenRecords: ObjectRecord[] = [];
     const deletedIds: string[] = [];
 
     for (const objectId of objectIds) {
       const previous = recordsById.get(objectId) ?? null;
-      const next = normalizeRecord(transition(previous, objectId), heldIds.has(objectId));
+      const next = normalizeRecord(transition(previous, objectId), lockedIds.has(objectId));
       if (next === previous) continue;
 
       if (next === null) deletedIds.push(objectId);
@@ -74,7 +74,7 @@ export class ObjectRepository {
   }
 
   /** A form in a recovery record is still open: it returns with the values that it had. */
-  private async getHeldIds(transaction: Transaction): Promise<Set<string>> {
+  private async getLockedIds(transaction: Transaction): Promise<Set<string>> {
     const rows = await transaction.getAll<{ id: string }>(RECOVERY_IDS_QUERY);
     return new Set([...this.openFormObjectIds, ...rows.map((row) => row.id)]);
   }

@@ -43,16 +43,21 @@ export class ObjectService {
 
   /** Returns an object for its form. Until `closeForEditing`, a sync leaves its content and base version alone. */
   openForEditing(objectId: string): Promise<FeatureObject | null> {
-    this.repository.hold(objectId);
+    this.repository.lockObject(objectId);
     return this.get(objectId);
   }
 
-  /** Ends the hold of `openForEditing`. An object that was not changed takes any copy pulled in the meantime. */
+  /** Ends the lock of `openForEditing`. An object that was not changed takes any copy pulled in the meantime. */
   async closeForEditing(objectId: string): Promise<void> {
     await this.context.database.transact(async (transaction) => {
-      this.repository.release(objectId);
+      this.repository.unlockObject(objectId);
       await this.repository.adoptDeferredCopies(transaction);
     });
+  }
+
+  /** Applies the copies that were pulled while an object's form was in a recovery record. */
+  adoptDeferredCopies(): Promise<void> {
+    return this.context.database.transact((transaction) => this.repository.adoptDeferredCopies(transaction));
   }
 
   /** Creates or updates an object with its photos and links, all or nothing. */

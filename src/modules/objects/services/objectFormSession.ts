@@ -10,7 +10,7 @@ import type {
 import { getDefaultAttributes, getToday } from '../utils/attributeDefaults';
 import { applyFieldInputs, toFieldInputs } from '../utils/fieldInputs';
 
-/** Reads what the form of `objectId` starts from and holds the object. Returns null if it no longer exists. */
+/** Reads what the form of `objectId` starts from and locks the object. Returns null if it no longer exists. */
 export async function openFormSession(
   services: AccountServices,
   objectId: string,

@@ -38,7 +38,9 @@ export function applyFieldInputs(
 ): Attributes {
   const attributes = { ...storedAttributes };
   for (const field of getActiveFields(fields)) {
-    const input = inputs[getInputKey(field)] ?? null;
+    const input = inputs[getInputKey(field)];
+    // A sync added or restored the field while the form was open, and the user has not touched it.
+    if (input === undefined) continue;
     if (input === toFieldInput(getAttributeValue(storedAttributes, field.key), language)) continue;
 
     const parsed = parseFieldInput(field, input, language);

@@ -12,9 +12,14 @@ async function renderDownloadScreen({ availableBytes = 5e9, basemap = buildBasem
   return app;
 }
 
-test('estimates the size from the objects and the chosen zoom levels', async () => {
+test('estimates the size from the objects and the tiles', async () => {
   await renderDownloadScreen();
+
   expect(screen.getByLabelText('Estimated size: 1.1 MB')).toBeOnTheScreen();
+});
+
+test('adds a chosen zoom level to the estimate', async () => {
+  await renderDownloadScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'More detail' }));
 

@@ -19,7 +19,7 @@ interface DownloadOptions {
   onProgress?: (progress: DownloadProgress) => void;
 }
 
-/** Puts a project on the device, whole or not at all, and takes it off again. */
+/** Downloads a project to the device atomically, and removes it. */
 export class ProjectDownloadService {
   constructor(
     private readonly context: ServiceContext,

@@ -72,4 +72,5 @@ test('refuses to remove offline data during a sync', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Remove offline data' }));
 
   expect(await screen.findByText('Wait for the sync to finish.')).toBeOnTheScreen();
+  expect(screen.queryByText('Remove offline data?')).not.toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ import { useMapObject, type MapObject } from './useMapObject';
 /** The share of the map that the guidance card and the map's controls cover. */
 const GUIDANCE_COVERED_RATIO = 0.3;
 
-/** What the map singles out. Each action also brings its subject into view. */
+/** The map's selection, navigation target and address. Each action also brings its subject into view. */
 export interface MapFocus {
   selectedObjectId: string | null;
   selection: MapObject | null;

@@ -64,10 +64,12 @@ export function useObjectFormSave({
       return;
     }
 
+    // The store belongs to the next user if the session ended during the save.
+    if (store.getState().account?.services !== services) return;
     if (action === 'saveAndAddAnother') {
       store.getState().startDrawing(session.layer);
       showToast('success', t('form.savedAddNext'));
-    } else if (!session.storedObject) {
+    } else if (!session.storedObject || session.isRecovered) {
       store.getState().clearDrawing();
     }
     onSaved();

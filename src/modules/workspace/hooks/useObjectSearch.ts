@@ -17,8 +17,8 @@ interface ObjectSearchResult {
 
 export function useObjectSearch(filter: ObjectFilter, text: string, origin: Position): ObjectSearchResult {
   const searchKey = JSON.stringify([getFilterKey(filter), text, origin]);
-  const [extension, setExtension] = useState({ searchKey, limit: PAGE_SIZE });
-  const limit = extension.searchKey === searchKey ? extension.limit : PAGE_SIZE;
+  const [pagination, setPagination] = useState({ searchKey, limit: PAGE_SIZE });
+  const limit = pagination.searchKey === searchKey ? pagination.limit : PAGE_SIZE;
   const { data, error, refetch } = useAccountQuery(
     ['objectSearch', searchKey, limit],
     (services) => services.mapQueries.searchObjects(filter, { text, origin, limit }),
@@ -29,7 +29,7 @@ export function useObjectSearch(filter: ObjectFilter, text: string, origin: Posi
     objects: data,
     failure: error && { error, onRetry: () => void refetch() },
     loadNextPage: () => {
-      if (data?.length === limit) setExtension({ searchKey, limit: limit + PAGE_SIZE });
+      if (data?.length === limit) setPagination({ searchKey, limit: limit + PAGE_SIZE });
     },
   };
 }

@@ -139,9 +139,14 @@ test.each([
   expect(await saveAttributes(app)).toEqual({ [field.key]: null });
 });
 
-test('keeps the value of an archived field that it does not show', async () => {
-  const app = await openEditForm({ kind: 'wall' }, { ...kind, archived: true }, buildField('code', 'Code', 'text'));
+test('hides an archived field', async () => {
+  await openEditForm({ kind: 'wall' }, { ...kind, archived: true });
+
   expect(screen.queryByText('Kind')).toBeNull();
+});
+
+test('keeps the value of an archived field', async () => {
+  const app = await openEditForm({ kind: 'wall' }, { ...kind, archived: true }, buildField('code', 'Code', 'text'));
 
   await typeText('Code', 'H-2');
 

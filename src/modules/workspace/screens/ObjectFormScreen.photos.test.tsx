@@ -1,11 +1,13 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildServerObject, JPEG_BYTES } from '../../../../tests/support/apiBuilders';
+import { createDeferred } from '../../../../tests/support/createDeferred';
 import {
   openFilledForm,
   prepareCameraPhoto,
   renderEditForm,
   saveAndListPendingObjects,
+  takePhoto,
 } from '../../../../tests/support/renderForm';
 import { createTestApp } from '../../../../tests/support/renderScreen';
 import { pressButton } from '../../../../tests/support/userActions';
@@ -20,22 +22,8 @@ async function openFormWithPhotos(photoCount) {
   return app;
 }
 
-async function takePhoto(app) {
-  await prepareCameraPhoto(app);
-  await pressButton('Camera');
-  await screen.findByTestId('photo-thumbnail');
-}
-
 function listPhotoFiles({ platform, services }) {
   return platform.fileStorage.listDirectory(`${services.directory}/photos`);
-}
-
-/** Opens a camera that never returns, then removes the app's views as the system does. */
-async function interruptCamera(app) {
-  app.platform.photoSource.takePhoto.mockReturnValueOnce(new Promise(() => {}));
-  await pressButton('Camera');
-  await waitFor(() => expect(app.platform.photoSource.takePhoto).toHaveBeenCalled());
-  screen.unmount();
 }
 
 test('saves a camera photo with the object', async () => {
@@ -47,15 +35,31 @@ test('saves a camera photo with the object', async () => {
   expect(await app.services.attachments.getLocalUri(object.attachmentIds[0])).not.toBeNull();
 });
 
-test('adds the readable photos of a selection and reports the other', async () => {
-  const { platform } = await openFilledForm();
-  const uris = [null, await platform.createTemporaryFile(JPEG_BYTES)];
-  platform.photoSource.pickPhotos.mockResolvedValueOnce({ status: 'picked', uris });
+describe('a selection with an unreadable photo', () => {
+  beforeEach(async () => {
+    const { platform } = await openFilledForm();
+    const uris = [null, await platform.createTemporaryFile(JPEG_BYTES)];
+    platform.photoSource.pickPhotos.mockResolvedValueOnce({ status: 'picked', uris });
+    await pressButton('Gallery');
+  });
 
-  await pressButton('Gallery');
+  test('adds the readable one', async () => {
+    expect(await screen.findByTestId('photo-thumbnail')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByTestId('photo-thumbnail')).toBeOnTheScreen();
-  expect(screen.getByText(/A photo was not added: it cannot be read/)).toBeOnTheScreen();
+  test('reports the unreadable one', async () => {
+    expect(await screen.findByText(/A photo was not added: it cannot be read/)).toBeOnTheScreen();
+  });
+});
+
+test('asks before closing while a photo is being added', async () => {
+  const { platform } = await openFormWithPhotos(0);
+  platform.photoSource.takePhoto.mockReturnValueOnce(createDeferred().promise);
+  await pressButton('Camera');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
 test('deletes the file of a photo when the form is discarded', async () => {
@@ -110,43 +114,4 @@ test('offers the settings when the camera is denied', async () => {
   await pressButton('Camera');
 
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
-});
-
-test('keeps no recovery record after the camera returns', async () => {
-  const app = await openFilledForm();
-
-  await takePhoto(app);
-
-  await waitFor(async () => expect(await app.services.recovery.get('form')).toBeNull());
-});
-
-test('reopens the form with its values after the app ended behind the camera', async () => {
-  const app = await openFilledForm();
-  await interruptCamera(app);
-
-  await app.renderRoute('Tabs');
-
-  expect(await screen.findByLabelText('Code, required')).toHaveDisplayValue('H-9');
-});
-
-test('adds the photo that the system kept for a recovered form', async () => {
-  const app = await openFilledForm();
-  await interruptCamera(app);
-  app.platform.photoSource.getPendingPhotoUris.mockResolvedValue([await app.platform.createTemporaryFile(JPEG_BYTES)]);
-
-  await app.renderRoute('Tabs');
-
-  expect(await screen.findByText('1 / 10')).toBeOnTheScreen();
-});
-
-test('reopens the form with its photo after the session ended under it', async () => {
-  const app = await openFilledForm();
-  await takePhoto(app);
-  act(() => app.store.setState({ session: { status: 'expired' } }));
-  screen.unmount();
-
-  app.store.setState({ session: { status: 'signedIn' } });
-  await app.renderRoute('Tabs');
-
-  expect(await screen.findByTestId('photo-thumbnail')).toBeOnTheScreen();
 });

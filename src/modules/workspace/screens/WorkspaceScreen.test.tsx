@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, BackHandler } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import { buildHydrant, buildZone, HYDRANTS } from '../../../../tests/support/apiBuilders';
 import { listMarkerIds, renderWorkspace } from '../../../../tests/support/renderWorkspace';
 import { saveObject } from '../../../../tests/support/testAccount';
-import { pressButton, tapMap } from '../../../../tests/support/userActions';
+import { emitAppState, pressButton, tapMap } from '../../../../tests/support/userActions';
 
 async function renderWithPendingHydrant() {
   const app = await renderWorkspace({}, ({ services }) => saveObject(services, buildHydrant('H-1', [20, 0])));
@@ -85,10 +85,16 @@ describe('toolbar', () => {
     expect(await screen.findByText(tooltip)).toBeTruthy();
   });
 
-  test('opens the sync center, and counts the pending changes', async () => {
-    const { navigation } = await renderWithPendingHydrant();
+  test('counts the pending changes', async () => {
+    await renderWithPendingHydrant();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Sync, 1 change to sync' }));
+    expect(await screen.findByRole('button', { name: 'Sync, 1 change to sync' })).toBeOnTheScreen();
+  });
+
+  test('opens the sync center', async () => {
+    const { navigation } = await renderWorkspace();
+
+    await pressButton('Sync');
 
     await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('SyncCenter'));
   });
@@ -155,14 +161,21 @@ describe('GPS', () => {
     expect(platform.mapHandle.animateToRegion.mock.lastCall[0].longitude).toBeCloseTo(11.101, 6);
   });
 
-  test('stops in the background and restarts in the foreground', async () => {
+  test('stops in the background', async () => {
     const { platform } = await renderWorkspace();
-    const getWatcherCountIn = async (status) => {
-      await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(status)));
-      return platform.location.getWatcherCount();
-    };
 
-    expect([await getWatcherCountIn('background'), await getWatcherCountIn('active')]).toEqual([0, 1]);
+    await emitAppState('background');
+
+    expect(platform.location.getWatcherCount()).toBe(0);
+  });
+
+  test('restarts in the foreground', async () => {
+    const { platform } = await renderWorkspace();
+    await emitAppState('background');
+
+    await emitAppState('active');
+
+    expect(platform.location.getWatcherCount()).toBe(1);
   });
 });
 

@@ -29,6 +29,8 @@ export default function AddressSearch({ onChoose, onClose }: AddressSearchProps)
     queryKey: ['addresses', query],
     queryFn: ({ signal }) => api.searchAddresses(query, signal),
     enabled: canSearch,
+    // The results come from the server, so a change of the stored data must not repeat the request.
+    staleTime: 'static',
   });
 
   const renderEmptyState = () => {

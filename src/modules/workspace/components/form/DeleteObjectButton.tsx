@@ -1,20 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsReadOnly } from '../../../../store/hooks';
-import type { FeatureObject, Layer } from '../../../../types/domain';
+import type { Layer } from '../../../../types/domain';
 import { Button } from '../../../common/components';
 import DeleteObjectDialog from '../../../objects/components/DeleteObjectDialog';
+import { useDeletionHint } from '../../../objects/hooks/useDeletionHint';
+import { useObject } from '../../../objects/hooks/useObject';
 
 interface DeleteObjectButtonProps {
-  object: FeatureObject;
+  objectId: string;
   layer: Layer;
   onDeleted: () => void;
 }
 
-export default function DeleteObjectButton(props: DeleteObjectButtonProps) {
+export default function DeleteObjectButton({ objectId, ...dialogProps }: DeleteObjectButtonProps) {
   const { t } = useTranslation();
-  const isReadOnly = useIsReadOnly();
+  // A sync can send the object while its form is open, which changes what a deletion means.
+  const { data: object } = useObject(objectId);
+  const disabledHint = useDeletionHint(object);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -24,11 +27,13 @@ export default function DeleteObjectButton(props: DeleteObjectButtonProps) {
         isCompact
         icon="delete"
         label={t('form.deleteObject')}
-        disabled={isReadOnly}
-        disabledHint={t('common.readOnly')}
+        disabled={disabledHint !== undefined}
+        disabledHint={disabledHint}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && <DeleteObjectDialog {...props} onClose={() => setIsConfirming(false)} />}
+      {isConfirming && object && (
+        <DeleteObjectDialog {...dialogProps} object={object} onClose={() => setIsConfirming(false)} />
+      )}
     </>
   );
 }

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useIsReadOnly } from '../../../../store/hooks';
 import { Banner } from '../../../common/components';
 import SyncFailureBanner from '../../../objects/components/SyncFailureBanner';
-import type { ObjectFormSession } from '../../../objects/types/objectForm';
+import { useObject } from '../../../objects/hooks/useObject';
 
 interface FormNoticesProps {
-  session: ObjectFormSession;
+  objectId: string;
+  isRecovered: boolean;
 }
 
-export default function FormNotices({ session: { isRecovered, storedObject } }: FormNoticesProps) {
+export default function FormNotices({ objectId, isRecovered }: FormNoticesProps) {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
+  const { data: object } = useObject(objectId);
 
   return (
     <>
@@ -19,7 +21,8 @@ export default function FormNotices({ session: { isRecovered, storedObject } }: 
       {isRecovered && (
         <Banner tone="info" icon="restore" title={t('form.recovered.title')} message={t('form.recovered.message')} />
       )}
-      {storedObject?.failure && <SyncFailureBanner failure={storedObject.failure} />}
+      {object?.syncState === 'conflict' && <Banner tone="warning" icon="call-split" message={t('form.inConflict')} />}
+      {object?.failure && <SyncFailureBanner failure={object.failure} />}
     </>
   );
 }

@@ -13,11 +13,11 @@ import AttributeFields from '../../../objects/components/AttributeFields';
 import GeometryCard from '../../../objects/components/GeometryCard';
 import { useDiscardGuard } from '../../../objects/hooks/useDiscardGuard';
 import { useFieldScroller } from '../../../objects/hooks/useFieldScroller';
-import type { ObjectFormResults, ObjectFormSession, ObjectFormSnapshot } from '../../../objects/types/objectForm';
+import type { ObjectFormResults, ObjectFormSession } from '../../../objects/types/objectForm';
 import { getInputKey } from '../../../objects/utils/fieldInputs';
 import { getObjectTitle } from '../../../objects/utils/getObjectTitle';
+import { useFormRecoveryRecord } from '../../hooks/useFormRecoveryRecord';
 import { useObjectFormSave } from '../../hooks/useObjectFormSave';
-import { useSessionEndRecovery } from '../../hooks/useSessionEndRecovery';
 import DeleteObjectButton from './DeleteObjectButton';
 import FormFooter from './FormFooter';
 import FormLinks from './FormLinks';
@@ -40,21 +40,27 @@ export default function ObjectForm({ session, results: { editedGeometry, pickedO
   const form = useForm({ defaultValues: initialSnapshot.values });
   const { field: photos } = useController({ control: form.control, name: 'attachmentIds' });
   const hasChanges = form.formState.isDirty || editedGeometry !== undefined || isRecovered;
-  const guard = useDiscardGuard(hasChanges);
   const placement = editedGeometry ?? initialSnapshot.placement;
   const title = storedObject ? getObjectTitle(layer, storedObject.attributes, format, t) : t('form.newTitle');
 
-  const getSnapshot = (): ObjectFormSnapshot => ({ ...initialSnapshot, placement, values: form.getValues() });
-  useSessionEndRecovery(hasChanges || !storedObject, getSnapshot);
+  const recovery = useFormRecoveryRecord({
+    session,
+    hasUnsavedWork: hasChanges || !storedObject,
+    getSnapshot: () => ({ ...initialSnapshot, placement, values: form.getValues() }),
+  });
 
   const photoPicker = usePhotoPicker({
     projectId: layer.projectId,
     objectId,
     attachmentIds: photos.value,
     isRecovered,
-    getRecoveryRecord: getSnapshot,
+    onOpen: () => recovery.record.beginInterruption('picker'),
+    onClose: () => recovery.record.endInterruption('picker'),
     onAdd: (attachmentId) => photos.onChange([...form.getValues('attachmentIds'), attachmentId]),
   });
+
+  const isAddingPhotos = photoPicker.activeOrigin !== null;
+  const guard = useDiscardGuard((hasChanges || isAddingPhotos) && !recovery.isKeptOnClose);
 
   const scrollToFirstError = (): void => {
     const invalidField = layer.fields.find((field) => form.getFieldState(`inputs.${getInputKey(field)}`).invalid);
@@ -94,14 +100,14 @@ export default function ObjectForm({ session, results: { editedGeometry, pickedO
           canAddAnother={!storedObject && !isRecovered}
           activeAction={activeAction}
           saveError={saveError}
-          isAddingPhotos={photoPicker.activeOrigin !== null}
+          isAddingPhotos={isAddingPhotos}
           onSave={(action) => void saveObject(action)}
           onCancel={navigation.goBack}
         />
       }
     >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        <FormNotices session={session} />
+      <View ref={contentRef} collapsable={false} style={[styles.content, activeAction !== null && styles.locked]}>
+        <FormNotices objectId={objectId} isRecovered={isRecovered} />
         <GeometryCard layer={layer} placement={placement} onEdit={handleEditGeometry} />
         <AttributeFields fields={layer.fields} form={form} scroller={scroller} isNewObject={!storedObject} />
         <PhotoSection
@@ -118,9 +124,9 @@ export default function ObjectForm({ session, results: { editedGeometry, pickedO
           control={form.control}
           pickedObject={pickedObject}
         />
-        {storedObject && <DeleteObjectButton object={storedObject} layer={layer} onDeleted={guard.closeScreen} />}
+        {storedObject && <DeleteObjectButton objectId={objectId} layer={layer} onDeleted={guard.closeScreen} />}
       </View>
-      {guard.isConfirming && (
+      {guard.isConfirming && activeAction === null && (
         <ConfirmDialog
           title={t('form.discard.title')}
           message={t('form.discard.message')}
@@ -137,4 +143,5 @@ export default function ObjectForm({ session, results: { editedGeometry, pickedO
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
+  locked: { pointerEvents: 'none' },
 });

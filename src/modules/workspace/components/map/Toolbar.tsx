@@ -21,7 +21,7 @@ export default function Toolbar({ projectId, onLayout, onAdd, onSearchAddress, o
   const insets = useSafeAreaInsets();
   const isOnline = useAppStore((state) => state.isOnline);
   const isReadOnly = useIsReadOnly();
-  const count = usePendingCounts(projectId)?.total ?? 0;
+  const pendingCount = usePendingCounts(projectId)?.total ?? 0;
 
   return (
     <View role="toolbar" style={[styles.toolbar, { paddingBottom: insets.bottom }]} onLayout={onLayout}>
@@ -48,7 +48,11 @@ export default function Toolbar({ projectId, onLayout, onAdd, onSearchAddress, o
         icon="sync"
         label={t('map.toolbar.sync')}
         disabledHint={isOnline ? undefined : t('map.toolbar.syncOffline')}
-        badge={count > 0 ? { count, label: t('map.toolbar.pendingCount', { count }) } : undefined}
+        badge={
+          pendingCount > 0
+            ? { count: pendingCount, label: t('map.toolbar.pendingCount', { count: pendingCount }) }
+            : undefined
+        }
         onPress={onSync}
       />
     </View>

@@ -16,7 +16,7 @@ export default function WorkspacePanels({ workspace, panel }: WorkspacePanelsPro
   const { project, layers, focus } = workspace;
   const handleClose = () => workspace.setPanel(null);
 
-  function closeBefore<Args extends unknown[]>(action: (...args: Args) => void): (...args: Args) => void {
+  function wrapWithPanelClose<Args extends unknown[]>(action: (...args: Args) => void): (...args: Args) => void {
     return (...args) => {
       handleClose();
       action(...args);
@@ -28,19 +28,25 @@ export default function WorkspacePanels({ workspace, panel }: WorkspacePanelsPro
       return (
         <LayersSheet
           projectId={project.id}
-          onMeasure={closeBefore(workspace.startMeasuring)}
-          onShowProject={closeBefore(workspace.showProject)}
+          onMeasure={wrapWithPanelClose(workspace.startMeasuring)}
+          onShowProject={wrapWithPanelClose(workspace.showProject)}
           onClose={handleClose}
         />
       );
     case 'layerChooser':
-      return <LayerChooserSheet layers={layers} onChoose={closeBefore(workspace.startDrawing)} onClose={handleClose} />;
+      return (
+        <LayerChooserSheet
+          layers={layers}
+          onChoose={wrapWithPanelClose(workspace.startDrawing)}
+          onClose={handleClose}
+        />
+      );
     case 'tappedObjects':
       return (
         <TappedObjectsSheet
           objects={panel.objects}
           layers={layers}
-          onChoose={closeBefore((object) => focus.selectObject(object.localId, panel.position))}
+          onChoose={wrapWithPanelClose((object) => focus.selectObject(object.localId, panel.position))}
           onClose={handleClose}
         />
       );
@@ -51,11 +57,11 @@ export default function WorkspacePanels({ workspace, panel }: WorkspacePanelsPro
           filter={workspace.listFilter}
           mapCenter={workspace.viewport?.center ?? getBoundsCenter(project.extent)}
           onChangeFilter={workspace.setListFilter}
-          onChoose={closeBefore(focus.selectObject)}
+          onChoose={wrapWithPanelClose(focus.selectObject)}
           onClose={handleClose}
         />
       );
     case 'addressSearch':
-      return <AddressSearch onChoose={closeBefore(focus.showAddress)} onClose={handleClose} />;
+      return <AddressSearch onChoose={wrapWithPanelClose(focus.showAddress)} onClose={handleClose} />;
   }
 }
