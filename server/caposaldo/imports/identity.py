@@ -67,7 +67,7 @@ def skip_removed_keys(
     if skipped_count := len(matches) - len(indexes):
         records.table.notices.append(
             f"Skipped rows whose object a phone has deleted or given another key: {skipped_count}. "
-            "--overwrite-phone-edits imports them."
+            "With --overwrite-phone-edits, no row is skipped."
         )
     return records.select_rows(indexes), [matches[index] for index in indexes]
 
@@ -84,5 +84,5 @@ def reject_changed_keys(
                 index,
                 records.field_columns[key].name,
                 f"key {value!r} differs from the key {stored_values[exported.id]!r} of the row's object. "
-                "An import cannot change a key; for a new object, clear the row's id",
+                "An import cannot change a key: use the object's key, or clear the row's id to add another object",
             )
