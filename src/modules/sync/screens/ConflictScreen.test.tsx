@@ -68,21 +68,39 @@ test('offers to restore an object that a colleague edited after the local deleti
   expect(object).toMatchObject({ syncState: 'synced', attributes: { couplings: 3 } });
 });
 
-test('sends a choice made during a sync as soon as that sync ends', async () => {
+/** Chooses Keep mine while a sync waits for its page of changes. `endSync` delivers it and waits for every run. */
+async function resolveDuringSync() {
   const app = await renderConflict(SEPARATE_EDITS);
   acceptWrites(app);
   const page = createDeferred();
   const getObjectPage = app.services.api.getObjectPage.mockClear().mockReturnValueOnce(page.promise);
   act(() => app.store.setState({ isOnline: true }));
-  act(() => void app.store.getState().startSync());
+  let sync;
+  act(() => void (sync = app.store.getState().startSync()));
   await waitFor(() => expect(getObjectPage).toHaveBeenCalled());
   await resolveConflict(app, 'Keep mine');
+  const endSync = () => {
+    page.resolve({ objects: [], relations: [], nextCursor: '2', hasMore: false });
+    return act(() => sync);
+  };
+  return { ...app, endSync };
+}
 
-  page.resolve({ objects: [], relations: [], nextCursor: '2', hasMore: false });
+test('sends a choice made during a sync as soon as that sync ends', async () => {
+  const { services, objectId, endSync } = await resolveDuringSync();
 
-  await waitFor(async () =>
-    expect(await app.services.objects.get(app.objectId)).toMatchObject({ syncState: 'synced' }),
-  );
+  await endSync();
+
+  expect(await services.objects.get(objectId)).toMatchObject({ syncState: 'synced' });
+});
+
+test('leaves a choice made during a sync pending if that sync is stopped', async () => {
+  const { services, objectId, endSync } = await resolveDuringSync();
+
+  void services.sync.stop();
+  await endSync();
+
+  expect(await services.objects.get(objectId)).toMatchObject({ syncState: 'modified' });
 });
 
 test('a double tap closes only the conflict', async () => {
