@@ -19,7 +19,7 @@ export default function App({ platform }: AppProps) {
 
   return (
     <I18nextProvider i18n={i18n}>
-      <ErrorBoundary>
+      <ErrorBoundary onCrash={store.getState().recordCrash}>
         <GestureHandlerRootView style={styles.root}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppProviders platform={platform} store={store}>

@@ -4,6 +4,7 @@ import CrashView from './CrashView';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
+  onCrash?: () => void;
 }
 
 /** Replaces a tree that threw while rendering with the crash view, whose action mounts the tree again. */
@@ -12,6 +13,10 @@ export default class ErrorBoundary extends Component<ErrorBoundaryProps, { hasCr
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch() {
+    this.props.onCrash?.();
   }
 
   override render() {

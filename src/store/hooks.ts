@@ -31,6 +31,11 @@ export function useIsReadOnly(): boolean {
   return useAppStore((state) => state.isReadOnly);
 }
 
+/** Returns whether the screens crashed again after a restart, so that reopening recovered work may be the cause. */
+export function useIsCrashLooping(): boolean {
+  return useAppStore((state) => state.crashCount > 1);
+}
+
 /** Reads through the account's services, and reads again whenever its stored data changes. */
 export function useAccountQuery<Data>(
   queryKey: QueryKey,

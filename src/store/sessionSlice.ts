@@ -12,6 +12,9 @@ export interface SessionSlice {
   session: SessionState;
   account: Account | null;
   isReadOnly: boolean;
+  /** The render errors of this session. */
+  crashCount: number;
+  recordCrash(): void;
   restoreSession(): Promise<void>;
   signIn(): Promise<'completed' | 'cancelled'>;
   signOut(): Promise<void>;
@@ -59,6 +62,9 @@ export const createSessionSlice: SliceCreator<SessionSlice> =
       session: { status: 'restoring' },
       account: null,
       isReadOnly: false,
+      crashCount: 0,
+
+      recordCrash: () => set({ crashCount: get().crashCount + 1 }),
 
       restoreSession: async () => {
         try {

@@ -10,6 +10,7 @@ export default {
   notFound: 'This is no longer available to you on the server.',
   storageFull: 'This phone is out of space. Free some and try again.',
   pendingChanges: 'Sync your changes first.',
+  unsavedWork: 'An unsaved form or drawing of this project is still on this phone.',
   requestOutstanding: 'The server may already have this change. Sync first.',
   schemaChanged: 'Fields changed, review object.',
   required: 'A required field is empty.',

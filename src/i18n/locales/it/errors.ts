@@ -12,6 +12,7 @@ export default {
   notFound: 'Non è più disponibile per te sul server.',
   storageFull: 'Lo spazio sul telefono è esaurito. Liberane un po’ e riprova.',
   pendingChanges: 'Prima sincronizza le modifiche.',
+  unsavedWork: 'Sul telefono c’è ancora una scheda o un disegno non salvato di questo progetto.',
   requestOutstanding: 'Il server potrebbe avere già questa modifica. Prima sincronizza.',
   schemaChanged: 'Campi modificati, controlla l’oggetto.',
   required: 'Un campo obbligatorio è vuoto.',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, tones } from '../../../config/theme';
+import { useIsReadOnly } from '../../../store/hooks';
 import { Button, IconButton, SegmentedControl } from '../../common/components';
 import { canRemoveSelectedVertex, hasChanges, removeSelectedVertex, undoLastChange } from '../rules/sessionOperations';
 import type { DrawingViewProps } from '../types/drawingController';
@@ -13,6 +14,8 @@ const MEASURED_TYPES = ['line', 'polygon'] as const;
 export default function SketchActions({ controller, session }: DrawingViewProps) {
   const { t } = useTranslation();
   const { geometryType, rings, selectedVertex } = session;
+  // An edited geometry returns to its form, which keeps it until the licence is renewed.
+  const isFinishDisabled = useIsReadOnly() && session.purpose === 'create';
 
   return (
     <View style={styles.content}>
@@ -47,7 +50,13 @@ export default function SketchActions({ controller, session }: DrawingViewProps)
           onChange={(value) => controller.updateSession((current) => ({ ...current, geometryType: value }))}
         />
       ) : (
-        <Button icon="check" label={t('drawing.finish')} onPress={controller.finish} />
+        <Button
+          icon="check"
+          label={t('drawing.finish')}
+          disabled={isFinishDisabled}
+          disabledHint={t('common.readOnly')}
+          onPress={controller.finish}
+        />
       )}
     </View>
   );

@@ -119,6 +119,15 @@ test('a return to the foreground deletes the record of a drawing made by hand', 
   expect(await readRecoveredDrawing(app.services.recovery)).toBeNull();
 });
 
+test('a track cannot be finished after the licence has expired', async () => {
+  const app = await recordTrack();
+  act(() => app.store.setState({ isReadOnly: true }));
+
+  await pressButton('Finish');
+
+  expect(app.navigation.getCurrentRoute().name).toBe('Workspace');
+});
+
 test('a recovery record waits for the renewal of an expired licence', async () => {
   const app = await createAppWithTrackRecord();
   app.store.setState({ isReadOnly: true });

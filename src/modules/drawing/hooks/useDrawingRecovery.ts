@@ -2,7 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
-import { useAccount, useAppStoreApi, useIsReadOnly } from '../../../store/hooks';
+import { useAccount, useAppStoreApi, useIsCrashLooping, useIsReadOnly } from '../../../store/hooks';
 import { readRecoveredDrawing } from '../services/drawingRecovery';
 import type { DrawingSession } from '../types/drawingSession';
 
@@ -12,6 +12,7 @@ export function useDrawingRecovery(): void {
   const { services } = useAccount();
   const store = useAppStoreApi();
   const isReadOnly = useIsReadOnly();
+  const isCrashLooping = useIsCrashLooping();
   const hasRecoveredRef = useRef(false);
 
   const reopenDrawing = useEffectEvent((session: DrawingSession | null) => {
@@ -31,6 +32,7 @@ export function useDrawingRecovery(): void {
   });
 
   useEffect(() => {
+    if (isCrashLooping) return;
     // The store outlives the navigator, which starts again after a crash or when Android recreates the activity.
     const { drawingSession, clearDrawing } = store.getState();
     // The record waits for a licence that allows saving it.
@@ -40,7 +42,7 @@ export function useDrawingRecovery(): void {
     void readRecoveredDrawing(services.recovery).then((recovered) =>
       reopenDrawing(drawingSession?.layer ? drawingSession : recovered),
     );
-  }, [isReadOnly, services, store]);
+  }, [isCrashLooping, isReadOnly, services, store]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) =>

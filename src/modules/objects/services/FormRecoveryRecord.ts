@@ -8,19 +8,19 @@ export type FormInterruption = 'recovery' | 'picker' | 'background' | 'sessionEn
 export class FormRecoveryRecord {
   private readonly interruptions = new Set<FormInterruption>();
   private editorPlacement: PlacedGeometry | null = null;
-  private isStored: boolean;
-  private isWritable: boolean;
+  private isClosed = false;
 
   constructor(
     private readonly recovery: AccountServices['recovery'],
     private getSnapshot: () => ObjectFormSnapshot,
-    { isRecovered, isReadOnly }: { isRecovered: boolean; isReadOnly: boolean },
+    isRecovered: boolean,
   ) {
-    this.isStored = isRecovered;
     // Until it is saved, the work of a recovered form exists nowhere else.
     if (isRecovered) this.interruptions.add('recovery');
-    // A form opened without a licence cannot be saved, and must not replace a record that waits for the renewal.
-    this.isWritable = !isReadOnly;
+  }
+
+  get isPickerOpen(): boolean {
+    return this.interruptions.has('picker');
   }
 
   /** Replaces the function that reads the form. */
@@ -43,20 +43,18 @@ export class FormRecoveryRecord {
 
   /** Deletes the record and stores none again, once the user has left the form. */
   close(): Promise<void> {
-    this.isWritable = false;
-    return this.deleteSnapshot();
+    const deletion = this.deleteSnapshot();
+    this.isClosed = true;
+    return deletion;
   }
 
   private async storeSnapshot(): Promise<void> {
-    if (!this.isWritable) return;
-    this.isStored = true;
+    if (this.isClosed) return;
     const snapshot = this.getSnapshot();
     await this.recovery.set('form', { ...snapshot, placement: this.editorPlacement ?? snapshot.placement });
   }
 
   private async deleteSnapshot(): Promise<void> {
-    if (!this.isStored) return;
-    this.isStored = false;
-    await this.recovery.delete('form');
+    if (!this.isClosed) await this.recovery.delete('form');
   }
 }

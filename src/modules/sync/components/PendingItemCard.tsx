@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../../config/theme';
+import { useIsReadOnly } from '../../../store/hooks';
 import type { NamedObject, PendingItem } from '../../../types/domain';
 import { AppText, Badge, Button, Card, ListRow, SyncStateBadge, type IconName } from '../../common/components';
 import { useAuthorName } from '../../common/hooks/useAuthorName';
 import { useErrorMessage } from '../../common/hooks/useErrorMessage';
 import { useFormat } from '../../common/hooks/useFormat';
+import { showTooltip } from '../../common/toasts';
 import { getObjectTitle } from '../../objects/utils/getObjectTitle';
 import DiscardChangeButton from './DiscardChangeButton';
 
@@ -32,6 +34,7 @@ export default function PendingItemCard({ item, hasDiscardAction = false }: Pend
   const format = useFormat();
   const getAuthorName = useAuthorName();
   const navigation = useNavigation();
+  const isReadOnly = useIsReadOnly();
   const getErrorMessage = useErrorMessage();
   const [areDetailsVisible, setAreDetailsVisible] = useState(false);
   const { kind, object, linkedObject, failure, conflict } = item;
@@ -43,6 +46,7 @@ export default function PendingItemCard({ item, hasDiscardAction = false }: Pend
   function getOpenHandler(): (() => void) | undefined {
     if (conflict) return () => navigation.navigate('Conflict', { objectId: item.id });
     if (!object || kind === 'delete') return undefined;
+    if (isReadOnly) return () => showTooltip(t('common.readOnly'));
     return () => navigation.navigate('ObjectForm', { mode: 'edit', objectId: object.localId });
   }
 

@@ -34,3 +34,15 @@ test('refuses to discard a change while the licence is read-only', async () => {
   expect(await screen.findByText('Read-only: your licence has expired.')).toBeOnTheScreen();
   expect(screen.queryByText('Discard this change?')).not.toBeOnTheScreen();
 });
+
+test('opens no form while the licence is read-only', async () => {
+  const app = await createTestApp();
+  app.store.setState({ isReadOnly: true });
+  await app.services.objects.save(buildObjectInput());
+  await app.renderRoute('PendingList');
+
+  fireEvent.press(await screen.findByRole('button', { name: /Hydrants/ }));
+
+  await screen.findByText('Read-only: your licence has expired.');
+  expect(app.navigation.getCurrentRoute().name).toBe('PendingList');
+});

@@ -1,4 +1,5 @@
 import { AppError } from '../../../services/AppError';
+import { RECOVERY_IDS_QUERY } from '../../../services/database';
 import { unindexProject } from '../../../services/database/objectIndex/unindexProject';
 import type { ServiceContext } from '../../../services/ServiceContext';
 import { deleteAttachments } from '../../attachments/services/attachmentRows';
@@ -36,12 +37,17 @@ export class ProjectDataService {
     });
   }
 
-  /** Deletes a project's data and marks it as not downloaded. Throws `pendingChanges` if that would lose work. */
+  /** Deletes a project's data and marks it as not downloaded. Throws if that would lose work. */
   remove(projectId: string): Promise<void> {
     const { database, fileStorage } = this.context;
     return database.transact(async (transaction) => {
       const { total } = await readPendingCounts(transaction, projectId);
       if (total > 0) throw new AppError('pendingChanges', `projectId ${projectId} has ${total} pending changes`);
+      const recoveredLayer = await transaction.getFirst(
+        `SELECT 1 FROM layers WHERE project_id = ? AND id IN (${RECOVERY_IDS_QUERY})`,
+        [projectId],
+      );
+      if (recoveredLayer) throw new AppError('unsavedWork', `projectId ${projectId} has a recovery record`);
 
       await deleteAttachments(transaction, fileStorage, 'project_id = ?', [projectId]);
       await unindexProject(transaction, projectId);

@@ -30,25 +30,30 @@ export function useFormRecoveryRecord({ session, hasUnsavedWork, getSnapshot }: 
   const store = useAppStoreApi();
   const { services } = useAccount();
   const isReadOnly = useIsReadOnly();
-  const [wasOpenedReadOnly] = useState(isReadOnly);
-  const isKeptOnClose = isReadOnly && !wasOpenedReadOnly && hasUnsavedWork;
+  const isKeptOnClose = isReadOnly && hasUnsavedWork;
 
-  const [record] = useState(
-    () => new FormRecoveryRecord(services.recovery, getSnapshot, { isRecovered: session.isRecovered, isReadOnly }),
-  );
+  const [record] = useState(() => new FormRecoveryRecord(services.recovery, getSnapshot, session.isRecovered));
   useEffect(() => record.setSnapshotGetter(getSnapshot), [record, getSnapshot]);
 
   const storeWork = useEffectEvent((interruption: FormInterruption, editingSession: DrawingSession | null) => {
     const editorPlacement = editingSession && findLastValidEdit(editingSession);
-    if (hasUnsavedWork || editorPlacement) record.beginInterruption(interruption, editorPlacement).catch(console.warn);
+    if (!hasUnsavedWork && !editorPlacement && !record.isPickerOpen) return;
+    record.beginInterruption(interruption, editorPlacement).catch(console.warn);
   });
+
+  const isInStack = () => navigation.getState()?.routes.some((route) => route.key === routeKey);
+
+  // A removed form stays mounted during its closing animation, in which it must not be stored again.
+  const handleBlur = useEffectEvent(() => {
+    if (!isInStack() && !isKeptOnClose) record.close().catch(console.warn);
+  });
+  useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 
   const handleUnmount = useEffectEvent(() => {
     const { session: accountSession, editingSession } = store.getState();
     if (accountSession.status !== 'signedIn') return;
     // A crash, or Android recreating the activity, unmounts the form and leaves its route in the stack.
-    const isInStack = navigation.getState()?.routes.some((route) => route.key === routeKey);
-    if (isInStack) return storeWork('unmount', editingSession);
+    if (isInStack()) return storeWork('unmount', editingSession);
     if (isKeptOnClose) {
       showToast('info', t('form.keptForRenewal'));
       return storeWork('unmount', null);

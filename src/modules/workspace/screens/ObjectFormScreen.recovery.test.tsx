@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildServerObject, JPEG_BYTES } from '../../../../tests/support/apiBuilders';
+import { buildServerObject, JPEG_BYTES, PROJECT_ID } from '../../../../tests/support/apiBuilders';
 import { createDeferred } from '../../../../tests/support/createDeferred';
 import { listPendingObjects, openFilledForm, renderEditForm, takePhoto } from '../../../../tests/support/renderForm';
 import { createTestApp } from '../../../../tests/support/renderScreen';
@@ -106,6 +106,42 @@ test('keeps no recovery record after a return to the foreground', async () => {
   expect(await readFormRecord(app)).toBeNull();
 });
 
+test('stores no discarded form when the app goes to the background during its closing animation', async () => {
+  const app = await openFilledForm();
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  await emitAppState('background');
+
+  expect(await readFormRecord(app)).toBeNull();
+});
+
+test('stores a photo that is added to an unchanged form in the background', async () => {
+  const object = buildServerObject();
+  const app = await createTestApp({ objects: [object] });
+  await renderEditForm(app, object.serverId);
+  const camera = createDeferred();
+  app.platform.photoSource.takePhoto.mockReturnValueOnce(camera.promise);
+  await pressButton('Camera');
+  await emitAppState('background');
+
+  camera.resolve({ status: 'picked', uris: [await app.platform.createTemporaryFile(JPEG_BYTES)] });
+
+  await waitFor(async () => expect((await readFormRecord(app)).values.attachmentIds).toHaveLength(1));
+});
+
+test('does not reopen a form after a second crash', async () => {
+  const app = await openFilledForm();
+  screen.unmount();
+  app.store.getState().recordCrash();
+  app.store.getState().recordCrash();
+
+  await app.renderRoute('Tabs');
+
+  await act(() => readFormRecord(app));
+  expect(app.navigation.getCurrentRoute().name).toBe('Projects');
+});
+
 test('discarding a recovered form applies the version that a sync pulled under it', async () => {
   const object = buildServerObject();
   const app = await createTestApp({ objects: [object] });
@@ -158,6 +194,10 @@ describe('a form that is closed after the licence expired', () => {
 
     await act(() => readFormRecord(app));
     expect(app.navigation.getCurrentRoute().name).toBe('Projects');
+  });
+
+  test('blocks the removal of its project', async () => {
+    await expect(app.services.projectDownloads.remove(PROJECT_ID)).rejects.toMatchObject({ code: 'unsavedWork' });
   });
 
   test('can be saved after the renewal', async () => {
