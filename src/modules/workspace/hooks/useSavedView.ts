@@ -1,6 +1,9 @@
 import { useAccount, useAccountQuery } from '../../../store/hooks';
 import type { Project } from '../../../types/domain';
-import type { Bounds } from '../../../utils/bounds';
+import { expandBounds, type Bounds } from '../../../utils/bounds';
+
+/** Keeps the middle fifth of the height, so that the width gives the zoom whatever panel shortens the map. */
+const LATITUDE_MARGIN_RATIO = -0.4;
 
 interface SavedView {
   /** Where the user left the map, or else the project's extent; undefined while it loads. */
@@ -16,5 +19,8 @@ export function useSavedView(project: Project): SavedView {
     async () => (await keyValues.get<Bounds>(storageKey)) ?? project.extent,
     { staleTime: 'static' },
   );
-  return { initialBounds, saveBounds: (bounds) => void keyValues.set(storageKey, bounds).catch(console.warn) };
+  const saveBounds = (bounds: Bounds): void => {
+    keyValues.set(storageKey, expandBounds(bounds, 0, LATITUDE_MARGIN_RATIO)).catch(console.warn);
+  };
+  return { initialBounds, saveBounds };
 }
